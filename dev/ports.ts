@@ -1,0 +1,12 @@
+export const DEMO_PROJECT_ID = 'demo-brickmark';
+
+export interface EmulatorPorts {
+  auth: number;
+  firestore: number;
+  functions: number;
+}
+
+/** The emulators listen just above the port that serves the app, so one build finds them wherever it is served. */
+export function emulatorPorts(appPort: number): EmulatorPorts {
+  return { auth: appPort + 1, firestore: appPort + 2, functions: appPort + 3 };
+}

@@ -1,0 +1,55 @@
+import { noStats, type Stats, type Table } from './counts';
+
+type Row = Record<string, number>;
+
+function shiftRow<R extends Row>(total: R, row: R, sign: number): R {
+  const sum: Row = { ...total };
+  for (const name in row) {
+    if (row[name]) sum[name] = (sum[name] ?? 0) + sign * row[name];
+  }
+  return sum as R;
+}
+
+function shiftTable<R extends Row>(total: Table<R>, table: Table<R>, sign: number): void {
+  for (const [key, row] of Object.entries(table)) {
+    const present = total[key];
+    const sum = present ? shiftRow(present, row, sign) : row;
+    if (sign > 0 || Object.values(sum).some(Boolean)) total[key] = sum;
+    else delete total[key];
+  }
+}
+
+/** Several games' stats added up, with the parts that went in. */
+export interface Totals {
+  parts: ReadonlySet<Stats>;
+  stats: Stats;
+}
+
+const NO_TOTALS: Totals = { parts: new Set(), stats: noStats() };
+
+/** Adds games up. Given earlier totals it applies only the difference, so one edit costs one game. */
+export function addUp(games: readonly Stats[], earlier: Totals = NO_TOTALS): Totals {
+  const parts = new Set(games);
+  const gone = [...earlier.parts].filter((part) => !parts.has(part));
+  const added = [...parts].filter((part) => !earlier.parts.has(part));
+  if (gone.length + added.length === 0) return earlier;
+  if (gone.length + added.length > parts.size) return addUp(games);
+
+  const { players, connections, lines } = earlier.stats;
+  const stats = {
+    ...earlier.stats,
+    players: { ...players },
+    connections: { ...connections },
+    lines: { ...lines },
+  };
+  const shift = (part: Stats, sign: number): void => {
+    stats.team = shiftRow(stats.team, part.team, sign);
+    stats.unknown = shiftRow(stats.unknown, part.unknown, sign);
+    shiftTable(stats.players, part.players, sign);
+    shiftTable(stats.connections, part.connections, sign);
+    shiftTable(stats.lines, part.lines, sign);
+  };
+  for (const part of added) shift(part, 1);
+  for (const part of gone) shift(part, -1);
+  return { parts, stats };
+}

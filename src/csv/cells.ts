@@ -1,6 +1,9 @@
 /** A keyword without its case, spaces and punctuation: "D-line" is `dline`. */
 export function wordKey(text: string): string {
-  return text.toLowerCase().replace(/[\s_\-–—./\\()[\]:*?'’]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_\-–—./\\()[\]:*?'’]/g, '');
 }
 
 /** As `wordKey`, and without a hint in brackets: "Gender (M/F)" is `gender`. */

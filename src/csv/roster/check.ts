@@ -41,7 +41,7 @@ export function checkRoster(rows: readonly RosterRow[], roster: readonly Player[
     const existing = matches.get(typed);
     if (existing) return { typed, status: 'onRoster', existing };
 
-    const number = readJersey(typed.number.trim());
+    const number = readJersey(typed.number);
     const parsed = detailsSchema.safeParse({
       name: typed.name,
       number,
@@ -75,7 +75,7 @@ function matchExisting(rows: readonly RosterRow[], players: Player[]): Map<Roste
   for (const byNumber of [true, false]) {
     for (const row of rows.filter((candidate) => !matches.has(candidate))) {
       const name = nameKey(row.name);
-      const number = readJersey(row.number.trim());
+      const number = readJersey(row.number);
       const match = free.find(({ player, key }) => key === name && (!byNumber || player.number === number));
       if (!match) continue;
       matches.set(row, match.player);

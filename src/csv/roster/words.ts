@@ -73,5 +73,10 @@ export function readChoice(field: ChoiceField, typed: string): string | undefine
 
 /** The number in "7", "#7", "No. 7" or a spreadsheet's "'07", whether or not it is in range. */
 export function readJersey(typed: string): number | null {
-  return wholeNumber(typed.replace(/^(?:#|'|no\.?)\s*/i, ''));
+  return wholeNumber(
+    typed
+      .normalize('NFKC')
+      .trim()
+      .replace(/^(?:#|'|no\.?)\s*/i, ''),
+  );
 }

@@ -39,6 +39,7 @@ export interface SeasonEvent {
   score: Record<Side, number>;
   /** Null on a row that ends a period. */
   phase: Phase | null;
+  eventType: string;
   action: string;
   actionKey: string;
   passer: NameRef;
@@ -94,6 +95,7 @@ export function readEvents({ columns, rows }: SeasonTable, fitName: NameFitter):
     tournament: cellAt(row, columns.tournament),
     score: { us: score(row, 'us'), them: score(row, 'them') },
     phase: PHASES.get(keyOf(required(row, 'eventType'))) ?? null,
+    eventType: cellAt(row, columns.eventType),
     action: cellAt(row, columns.action),
     actionKey: keyOf(cellAt(row, columns.action)),
     passer: player(row, 'passer'),

@@ -40,7 +40,7 @@ export function scoringSide(event: SeasonEvent): Side | undefined {
 
 /** Adds a row's plays or pull to its point. */
 export function addToPoint(point: SeasonPoint, event: SeasonEvent, notes: SeasonNote[]): void {
-  const { row, action, actionKey, defender } = event;
+  const { row, eventType, action, actionKey, defender } = event;
   const meaning = meaningOf(event);
   if (meaning?.plays) {
     point.plays.push(...meaning.plays(event));
@@ -48,7 +48,7 @@ export function addToPoint(point: SeasonPoint, event: SeasonEvent, notes: Season
     if (point.pull) notes.push({ code: 'repeatedPull', row });
     point.pull = { puller: defender, outcome: meaning.pull, hangMs: readHangMs(event, notes) };
   } else if (!OPPONENT_ACTIONS.includes(actionKey)) {
-    notes.push({ code: 'unknownAction', row, value: action });
+    notes.push({ code: 'unknownAction', row, eventType, action });
   }
 }
 

@@ -74,16 +74,21 @@ function addPlay(game: Progress, event: SeasonEvent): void {
 
   const earlier = goalsOwed(game, event);
   earlier.splice(earlier.indexOf(scorer), 1);
-  addScoreOnly(game, earlier, event.row);
-  addScored(game, point, scorer);
-  game.open = null;
+  noteUnexplained(game, earlier, event.row);
+  addScoreOnly(game, earlier);
+  endWithGoal(game, point, scorer);
 }
 
 function endPeriod(game: Progress, event: SeasonEvent): void {
-  const { row, action, actionKey } = event;
+  const { row, eventType, action, actionKey } = event;
   endWithoutGoal(game);
   if (actionKey === 'halftime') game.pointsBeforeHalf ??= game.points.length;
-  if (!PERIOD_END.test(actionKey)) game.notes.push({ code: 'unknownAction', row, value: action });
+  if (!PERIOD_END.test(actionKey)) game.notes.push({ code: 'unknownAction', row, eventType, action });
+}
+
+function endWithGoal(game: Progress, point: SeasonPoint, scorer: Side): void {
+  addScored(game, point, scorer);
+  game.open = null;
 }
 
 function endWithoutGoal(game: Progress): void {
@@ -92,17 +97,23 @@ function endWithoutGoal(game: Progress): void {
   game.open = null;
 }
 
-/** Brings the score up to a row's columns. A score-only point has no plays, so any in hand stay in their own. */
+/** Brings the score up to a row's columns. The point in play takes the last goal, and keeps its plays. */
 function catchUp(game: Progress, event: SeasonEvent): void {
-  if (game.open) game.receiving = game.open.point.startedOnOffense;
-  endWithoutGoal(game);
-  addScoreOnly(game, goalsOwed(game, event), event.row);
+  const owed = goalsOwed(game, event);
+  noteUnexplained(game, owed, event.row);
+  const scorer = game.open && owed.pop();
+  addScoreOnly(game, owed);
+  if (game.open && scorer) endWithGoal(game, { ...game.open.point, scoreOnly: scorer }, scorer);
+  else endWithoutGoal(game);
 }
 
-function addScoreOnly(game: Progress, scorers: Side[], row: number): void {
+function noteUnexplained(game: Progress, scorers: Side[], row: number): void {
   if (scorers.length === 0) return;
   const us = scorers.filter((side) => side === 'us').length;
   game.notes.push({ code: 'unexplainedScore', row, us, them: scorers.length - us });
+}
+
+function addScoreOnly(game: Progress, scorers: Side[]): void {
   for (const side of scorers) {
     // With nothing to go by, the point is taken for a hold.
     const startedOnOffense = game.receiving ?? side === 'us';

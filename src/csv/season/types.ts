@@ -47,7 +47,7 @@ export interface SeasonGame {
 export type SeasonNote = { row: number } & (
   | { code: 'phantomScore' }
   | { code: 'unexplainedScore'; us: number; them: number }
-  | { code: 'unknownAction'; value: string }
+  | { code: 'unknownAction'; eventType: string; action: string }
   | { code: 'repeatedPull' }
   | { code: 'badHangTime'; value: string; maxSeconds: number }
   | { code: 'nameCut'; value: string; name: string }

@@ -28,6 +28,7 @@ describe('reading', () => {
     ['numbered columns', 'Name,No.,1,2\nZoë Moss,4,x,\nBo Reed,0,,x'],
     ['a repeated header', 'Name,Number\nZoë Moss,4\nName,Number\nBo Reed,0'],
     ['a combining accent', 'Name,Number\nZoe\u0308 Moss,4\nBo Reed,0'],
+    ['full-width digits', 'Name,Number\nZoë Moss,４\nBo Reed,＃０'],
     ['no header', 'Zoë Moss,4\nBo Reed,0'],
     ['no header, number first', '4\tZoë Moss\n0\tBo Reed'],
     ['no header, split names', 'Zoë\tMoss\t4\tzoe@example.com\nBo\tReed\t0\tbo@example.com'],

@@ -94,8 +94,8 @@ describe('what is left out or changed', () => {
 
   test('a point that lacks its scoring row keeps its plays and its side', () => {
     const { games, notes } = read(point('O', '0-1', ['Offense Drop Ada Bo']), hold('1-1'));
-    expect(endings(games[0])).toEqual(['cut', 'them', 'goal']);
-    expect(games[0].points[1].startedOnOffense).toBe(true);
+    expect(endings(games[0])).toEqual(['them', 'goal']);
+    expect(games[0].points[0]).toMatchObject({ startedOnOffense: true, plays: [{ type: 'drop' }] });
     expect(notes).toEqual([{ code: 'unexplainedScore', row: 2, us: 0, them: 1 }]);
   });
 
@@ -109,7 +109,7 @@ describe('what is left out or changed', () => {
   test('an unknown action', () => {
     const { games, notes } = read(point('O', '1-0', ['Offense Pivot Ada', 'Offense Goal Ada Bo']));
     expect(games[0].points[0].plays).toHaveLength(1);
-    expect(notes).toEqual([{ code: 'unknownAction', row: 2, value: 'Pivot' }]);
+    expect(notes).toEqual([{ code: 'unknownAction', row: 2, eventType: 'Offense', action: 'Pivot' }]);
   });
 
   test('long names are cut once and stay distinct', () => {

@@ -1,6 +1,8 @@
+import groupBy from 'lodash/groupBy';
 import { validate } from 'uuid';
 import { readSeason } from '../../../src/csv/season/read';
 import { gameRecords, importedGameId } from '../../../src/csv/season/records';
+import { replayGame } from '../../../src/engine/replay';
 import { actionSchema, gameSchema, pointSchema } from '../../../src/types/records';
 import { point, seasonFile, SEVEN } from './files';
 
@@ -31,6 +33,17 @@ test('makes valid records of a game ended by hand', () => {
   });
   expect(pointSchema.array().parse(records.points)).toEqual(records.points);
   expect(actionSchema.array().parse(records.actions)).toEqual(records.actions);
+});
+
+test('replays to the score in the file, with nothing to review', () => {
+  const replay = replayGame({ ...records, actions: groupBy(records.actions, 'pointId') });
+  expect(replay).toMatchObject({
+    status: 'final',
+    scoreUs: 1,
+    scoreThem: 2,
+    halfAfter: 1,
+    reviewPointId: null,
+  });
 });
 
 test('stores the pull, and players past the seventh as substitutes', () => {

@@ -9,6 +9,7 @@ export type CsvFailure =
   | { code: 'tooManyRows'; max: number }
   | { code: 'missingColumn'; row: number; column: string }
   | { code: 'repeatedColumn'; row: number; column: string }
+  | { code: 'extraCell'; row: number }
   | { code: 'needsHeader' }
   | { code: 'notSeason' }
   | { code: 'cutOff'; row: number }

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { parse } from 'papaparse';
 import { headingKey } from './cells';
-import { CsvError } from './errors';
+import { CsvError, type CsvFailure } from './errors';
 import { checkSize } from './file';
 
 // A comma comes last because it also occurs inside names.
@@ -30,6 +30,8 @@ export interface TableFormat<Field extends string> {
   /** Whether a row with at least one known heading is a header, and not a title or data that resembles one. */
   isHeader(candidate: Header<Field>): boolean;
   maxRows?: number;
+  /** Refuses a text that has no header, before the rest of it is split. */
+  withoutHeader?: CsvFailure;
 }
 
 export interface Table<Field extends string> {
@@ -46,8 +48,9 @@ export function readTable<Field extends string>(source: string, format: TableFor
   if (source.includes('\0')) throw new CsvError({ code: 'undecodable' });
   const text = source.replace(/\r\n?/g, '\n').normalize();
   const { separator, header } = findLayout(text.slice(0, HEADER_SEARCH_CHARS), format);
-  const max = format.maxRows ?? Infinity;
+  if (!header && format.withoutHeader && /\S/.test(text)) throw new CsvError(format.withoutHeader);
 
+  const max = format.maxRows ?? Infinity;
   const split = splitRows(text, separator, max + HEADER_SEARCH_ROWS + 1);
   if (split.badQuoteRow) throw new CsvError({ code: 'badQuote', row: split.badQuoteRow });
   const below = split.rows.filter(({ row }) => row > (header?.row ?? 0));

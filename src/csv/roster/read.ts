@@ -44,6 +44,9 @@ function readLayout(text: string): RosterLayout {
   if (!header || header.cells.filter(Boolean).length === 1) return inferLayout(rows, separator);
   if (!hasName(header.columns))
     throw new CsvError({ code: 'missingColumn', row: header.row, column: 'Name' });
+  // A spreadsheet pads the header to the widest row, so a wider row was typed, perhaps with a comma in a name.
+  const wide = separator === ',' && rows.find(({ cells }) => cells.slice(header.cells.length).some(Boolean));
+  if (wide) throw new CsvError({ code: 'extraCell', row: wide.row });
   return { rows, columns: header.columns };
 }
 

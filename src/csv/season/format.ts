@@ -36,6 +36,7 @@ const SEASON_FORMAT: TableFormat<SeasonColumn> = {
     elapsed: ['Elapsed Time', 'Elapsed Time secs'],
   },
   isHeader: (candidate) => fieldCount(candidate) >= MIN_HEADINGS,
+  withoutHeader: { code: 'notSeason' },
 };
 
 export interface SeasonTable {

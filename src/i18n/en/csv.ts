@@ -12,6 +12,8 @@ export const csv = {
     tooManyRows: 'A roster can have up to {{max}} rows, and this has more. Check that it is the right file.',
     missingColumn: 'The header has no “{{column}}” column.',
     repeatedColumn: 'The header has more than one “{{column}}” column. Rename or delete all but one.',
+    extraCell:
+      'There are more values than headings. If a name has a comma, put the name in quotation marks with no space before them.',
     needsHeader:
       'It is not clear where the names and jersey numbers are. If this is a roster, add a first row with the headings Name and Number.',
     notSeason:

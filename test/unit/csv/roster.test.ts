@@ -75,6 +75,7 @@ describe('reading', () => {
     ['Name,Number\nAda,1\n"Bo,2\nCy,3', { code: 'badQuote', row: 3 }],
     ['Name,Number\nZo\uFFFD,1', { code: 'garbled', row: 2 }],
     ['A\0d\0a\0', { code: 'undecodable' }],
+    ['Number,Name\n5,Reed, Jr.', { code: 'extraCell', row: 2 }],
     ['Ada,21,4\nBo,19,7', { code: 'needsHeader' }],
     ['<html>\n<p>Hello</p>\n</html>', { code: 'needsHeader' }],
   ])('refuses %j', (text, failure) => {

@@ -135,6 +135,8 @@ describe('files as people save them', () => {
 
   test.each([
     ['a roster', 'Name,Number,Line\nAda,1,O', { code: 'notSeason' }],
+    ['JSON', '{\n"games": []\n}', { code: 'notSeason' }],
+    ['nothing', '\n', { code: 'empty' }],
     ['a header alone', seasonFile(), { code: 'noRows' }],
     ['a lost column', clean.replace('Passer', 'Who'), { code: 'missingColumn', column: 'Passer' }],
     ['a cut inside a row', clean.slice(0, -12), { code: 'cutOff', row: 5 }],

@@ -41,8 +41,9 @@ service cloud.firestore {
       return value.matches('[\\w-]{1,128}');
     }
 
+    // The SDK sends -0 as a float.
     function isBetween(value, low, high) {
-      return value is int && value >= low && value <= high;
+      return (value is int || value == 0) && value >= low && value <= high;
     }
 
     // Device clocks can be days off, so a time need only be a safe integer.
@@ -52,7 +53,7 @@ service cloud.firestore {
 
     // NaN and the infinities give NaN.
     function isFinite(value) {
-      return value * 0 == 0;
+      return value - value == 0;
     }
 
     // A pattern counts code points, as the schemas do. size() would count an emoji twice.

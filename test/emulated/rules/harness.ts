@@ -89,11 +89,17 @@ export function push(path, fields, person = 'owner') {
   return isAllowed(setDoc(doc(dbOf(person), path), synced(fields), { merge: true }));
 }
 
-/** Has each person make a request in turn, and lists those who were allowed. */
+/** Has everyone make a request at once, and lists those who were allowed. */
 export async function whoMay(request) {
+  const allowed = await Promise.all(PEOPLE.map((person) => isAllowed(request(dbOf(person)))));
+  return PEOPLE.filter((_, at) => allowed[at]);
+}
+
+/** The same one at a time, for writes that would meet on a document. */
+export async function whoMayInTurn(request) {
   const allowed = [];
   for (const person of PEOPLE) {
-    if (await isAllowed(request(dbOf(person), person))) allowed.push(person);
+    if (await isAllowed(request(dbOf(person)))) allowed.push(person);
   }
   return allowed;
 }

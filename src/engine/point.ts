@@ -1,4 +1,4 @@
-import type { Action, PlayerRef, Point, Side } from '../types/records';
+import type { Action, ActionType, PlayerRef, Point, Side } from '../types/records';
 import { memoizeWeak } from '../utils/memoize';
 import { ACTION_RULES, flagFor, type Flag, type PointResult, type Situation } from './legality';
 import { keyBetween, orderActions, type RivalRuns } from './order';
@@ -91,4 +91,16 @@ export function isDroppedPull({ point, plays }: PointOutcome, action: Action): b
   return (
     action.type === 'drop' && action.actorId === null && point.startedOnOffense && plays[0]?.action === action
   );
+}
+
+/** We are receiving, and nobody has touched the disc yet. */
+export function awaitsPull({ point, plays }: PointOutcome, holderId: PlayerRef | undefined): boolean {
+  return point.startedOnOffense && plays.length === 0 && holderId === undefined;
+}
+
+/** Whether the tracker offers a play: it must be legal, and a throw needs a thrower. */
+export function canLog(type: ActionType, outcome: PointOutcome, holderId: PlayerRef | undefined): boolean {
+  if (flagFor(type, outcome) !== null) return false;
+  if (ACTION_RULES[type].actor !== 'thrower' || holderId !== undefined) return true;
+  return type === 'drop' && awaitsPull(outcome, holderId);
 }

@@ -167,8 +167,8 @@ export interface Records {
 
 export type Kind = keyof Records;
 
-/** Parents come before their children, which is the order in which records upload. */
-export const KINDS: readonly Kind[] = ['teams', 'players', 'sessions', 'marks', 'games', 'points', 'actions'];
+/** In the order of upload. A session or a game follows its parts, so that nobody sees it half there. */
+export const KINDS: readonly Kind[] = ['teams', 'players', 'marks', 'sessions', 'points', 'actions', 'games'];
 
 export const recordSchemas: { [K in Kind]: z.ZodType<Records[K]> } = {
   teams: teamSchema,

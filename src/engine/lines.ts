@@ -1,0 +1,59 @@
+import sortBy from 'lodash/sortBy';
+import type { Player } from '../types/records';
+import { fitsRatio, type Ratio } from './mixed';
+import type { GameReplay } from './replay';
+
+export interface Workload {
+  played: number;
+  /** Points since the player was last on. */
+  rested: number;
+}
+
+/** By player id, for those who have played. */
+export function workloads({ points }: GameReplay): Map<string, Workload> {
+  const loads = new Map<string, Workload>();
+  for (const { outcome, number } of points) {
+    for (const id of outcome.played) {
+      loads.set(id, { played: (loads.get(id)?.played ?? 0) + 1, rested: points.length - number });
+    }
+  }
+  return loads;
+}
+
+/** Those who finished the last point that began on this side. */
+export function lastLine({ points }: GameReplay, onOffense: boolean): string[] {
+  const last = points.findLast(
+    ({ outcome }) => outcome.point.startedOnOffense === onOffense && outcome.onField.length > 0,
+  );
+  return last?.outcome.onField ?? [];
+}
+
+export function isValidLine(lineup: readonly string[], size: number): boolean {
+  return lineup.length === size && new Set(lineup).size === size;
+}
+
+export interface LineRules {
+  size: number;
+  ratio: Ratio | null;
+  loads: ReadonlyMap<string, Workload>;
+}
+
+/** Completes a line with whoever has played least and then rested longest, within the ratio. */
+export function fillLine(
+  picked: readonly Player[],
+  bench: readonly Player[],
+  { size, ratio, loads }: LineRules,
+): Player[] {
+  const line = [...picked];
+  const freshestFirst = sortBy(
+    bench,
+    ({ id }) => loads.get(id)?.played ?? 0,
+    ({ id }) => -(loads.get(id)?.rested ?? 0),
+  );
+  for (const player of freshestFirst) {
+    const sameMatch = line.filter(({ genderMatch }) => genderMatch === player.genderMatch);
+    if (line.length < size && !line.includes(player) && fitsRatio([...sameMatch, player], ratio))
+      line.push(player);
+  }
+  return line;
+}

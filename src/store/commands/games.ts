@@ -1,0 +1,87 @@
+import { halfScoreFor, type GameReplay } from '../../engine/replay';
+import { MAX_GAME_TO, type Fields, type Game } from '../../types/records';
+import type { Draft } from '../draft';
+import { gameKey } from '../ledger';
+import type { Store } from '../store';
+import { replayOf } from '../views';
+
+export type GameDetails = Omit<Fields<'games'>, 'halfAtScore' | 'halfAfterIndex' | 'trackerId' | 'endedAt'>;
+
+/** The game as the draft has it so far. */
+export function replayIn(draft: Draft): GameReplay {
+  const replay = replayOf(draft.ledger);
+  if (!replay) throw new Error('The game was deleted');
+  return replay;
+}
+
+export function createGame(store: Store, teamId: string, details: GameDetails, autoUpload: boolean): Game {
+  const id = store.env.newId();
+  const halfAtScore = details.gameTo === null ? null : halfScoreFor(details.gameTo);
+  const create = (draft: Draft): Game => {
+    draft.note({ localOnly: !autoUpload });
+    return draft.create(
+      'games',
+      { ...details, halfAtScore, halfAfterIndex: null, trackerId: null, endedAt: null },
+      id,
+    );
+  };
+  return store.edit(gameKey(id), create, teamId);
+}
+
+export function deleteGame(store: Store, gameId: string): void {
+  const key = gameKey(gameId);
+  if (store.get(key)?.notes.localOnly) store.forget(key);
+  else store.edit(key, (draft) => draft.remove('games', replayIn(draft).game));
+}
+
+/** Half-time follows game-to only until the first point. */
+export function updateGame(draft: Draft, changes: Partial<Fields<'games'>>): void {
+  const { game, points } = replayIn(draft);
+  const { gameTo } = changes;
+  draft.update('games', game, changes);
+  if (!gameTo || gameTo === game.gameTo) return;
+  draft.note({ cap: undefined });
+  if (points.length === 0 && game.halfAtScore !== null) {
+    draft.update('games', game, { halfAtScore: halfScoreFor(gameTo) });
+  }
+}
+
+/** Sets game-to to the higher score plus one, unless `limit` comes sooner. */
+export function applyCap(draft: Draft, limit: number | null): void {
+  const { game, scoreUs, scoreThem } = replayIn(draft);
+  const capped = Math.max(scoreUs, scoreThem) + 1;
+  draft.update('games', game, { gameTo: capped <= (limit ?? MAX_GAME_TO) ? capped : limit });
+}
+
+/** A soft cap: finish the point, then play to the higher score plus one. Calling it again mid-point lifts it. */
+export function toggleCap(draft: Draft): void {
+  const { game, current } = replayIn(draft);
+  if (!current) return applyCap(draft, game.gameTo);
+  const pointId = current.outcome.point.id;
+  const { cap } = draft.ledger.notes;
+  if (cap?.pointId !== pointId) return draft.note({ cap: { pointId, gameTo: game.gameTo } });
+  draft.update('games', game, { gameTo: cap.gameTo });
+  draft.note({ cap: undefined });
+}
+
+export function endGame(draft: Draft): void {
+  const { game, current } = replayIn(draft);
+  if (current) draft.update('points', current.outcome.point, { cutShort: true });
+  draft.update('games', game, { endedAt: draft.author.now });
+}
+
+export function resumeGame(draft: Draft): void {
+  const { game, points } = replayIn(draft);
+  const last = points.at(-1);
+  if (last) draft.update('points', last.outcome.point, { cutShort: false });
+  draft.update('games', game, { endedAt: null });
+}
+
+export function takeOver(draft: Draft): void {
+  updateGame(draft, { trackerId: draft.author.deviceId });
+}
+
+/** From here on the game syncs like any other. */
+export function uploadGame(draft: Draft): void {
+  draft.note({ localOnly: false });
+}

@@ -47,3 +47,8 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;
 }
+
+/** Browser tabs share one storage and would overwrite each other's work, so only the latest may run. */
+export interface WindowLock {
+  claim(onLost: () => void): void;
+}

@@ -1,0 +1,42 @@
+import {
+  emptyLedger,
+  isTeamKey,
+  teamKey,
+  unsentEntries,
+  withEntries,
+  withNotes,
+  type Notes,
+} from '../store/ledger';
+import type { Store } from '../store/store';
+
+export function noteTeam(store: Store, teamId: string, notes: Notes): void {
+  const key = teamKey(teamId);
+  store.put(withNotes(store.get(key) ?? emptyLedger(key, teamId), notes));
+}
+
+/**
+ * Takes a team that the user has left off the device, all but their own unsent work.
+ * The team's ledger goes last, so a drop that is cut short is finished at the next launch.
+ */
+export async function dropTeam(store: Store, teamId: string): Promise<void> {
+  store.cursors.forget(teamId);
+  noteTeam(store, teamId, {
+    role: undefined,
+    playerId: undefined,
+    inviteCode: undefined,
+    downloaded: undefined,
+  });
+  const keys = [...store.summaries].filter(([, summary]) => summary.teamId === teamId).map(([key]) => key);
+  let isWorkKept = false;
+  for (const key of [...keys.filter((key) => !isTeamKey(key)), teamKey(teamId)]) {
+    if (store.summaries.get(key)?.unsent === 0 && !(isTeamKey(key) && isWorkKept)) {
+      store.forget(key);
+      continue;
+    }
+    isWorkKept = true;
+    await store.using(key, (ledger) => {
+      if (ledger)
+        store.put(withEntries({ ...emptyLedger(key, teamId), notes: ledger.notes }, unsentEntries(ledger)));
+    });
+  }
+}

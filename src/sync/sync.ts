@@ -1,0 +1,120 @@
+import type { CloudService } from '../services/cloud';
+import type { Connectivity, Unsubscribe } from '../services/platform';
+import type { ServerService } from '../services/server';
+import type { LedgerKey } from '../store/ledger';
+import type { Store } from '../store/store';
+import { canEdit } from '../types/account';
+import type { SyncState } from '../types/views';
+import { Emitter } from '../utils/emitter';
+import { Memberships } from './memberships';
+import { clearRejections } from './merge';
+import { UploadQueue } from './uploadQueue';
+
+interface SyncServices {
+  cloud: CloudService;
+  server: ServerService;
+  connectivity: Connectivity;
+}
+
+/** Why an upload has stopped. */
+export type SyncFailure = 'unreachable' | 'rejected' | 'notEditor';
+
+/** Keeps a store and the cloud in step while the user's session is valid, and tells how that is going. */
+export class Sync extends Emitter {
+  isOnline = true;
+  private running: { queue: UploadQueue; memberships: Memberships } | null = null;
+
+  constructor(
+    private readonly store: Store,
+    private readonly services: SyncServices,
+  ) {
+    super();
+  }
+
+  start(): Unsubscribe {
+    const { store } = this;
+    const { cloud, server, connectivity } = this.services;
+    const onChange = (): void => this.emit();
+    const memberships = new Memberships(store, cloud, {
+      onChange,
+      onContact: () => (queue.state === 'idle' ? undefined : queue.restart()),
+    });
+    const queue: UploadQueue = new UploadQueue(
+      {
+        store,
+        cloud,
+        server,
+        isActive: () => this.running?.queue === queue,
+        onMembership: (teamId, membership) => memberships.apply(teamId, membership),
+      },
+      onChange,
+    );
+    this.running = { queue, memberships };
+
+    const wake = (): void => {
+      cloud.reconnect().catch(() => undefined);
+      memberships.restartFailed();
+      queue.restart();
+    };
+    const subscriptions = [
+      store.subscribe(() => queue.nudge()),
+      connectivity.watchForeground((isForeground) => isForeground && wake()),
+      connectivity.watchOnline((isOnline) => {
+        if (isOnline === this.isOnline) return;
+        this.isOnline = isOnline;
+        if (isOnline) wake();
+        this.emit();
+      }),
+      memberships.start(),
+    ];
+    queue.restart();
+
+    return () => {
+      if (this.running?.queue === queue) this.running = null;
+      queue.stop();
+      for (const unsubscribe of subscriptions) unsubscribe();
+      this.emit();
+    };
+  }
+
+  /** The server has said which teams the user is in. */
+  get knowsTeams(): boolean {
+    return this.running?.memberships.isKnown ?? false;
+  }
+
+  /** How much of a team's first sync is done, from 0 to 1. */
+  progressOf(teamId: string): number {
+    return this.running?.memberships.progressOf(teamId) ?? 0;
+  }
+
+  failureOf(key: LedgerKey): SyncFailure | null {
+    const summary = this.store.summaries.get(key);
+    if (!summary || summary.unsent === 0 || summary.localOnly) return null;
+    if (!canEdit(this.store.roleIn(summary.teamId))) return 'notEditor';
+    if (summary.rejected > 0) return 'rejected';
+    return this.running?.queue.state === 'failed' ? 'unreachable' : null;
+  }
+
+  /** "Synced" means that the server has acknowledged every record. */
+  stateOf(key: LedgerKey): SyncState {
+    const summary = this.store.summaries.get(key);
+    if (summary?.unsent === 0) return 'synced';
+    if (this.failureOf(key)) return 'failed';
+    return !summary?.localOnly && this.isOnline && this.running?.queue.isMoving ? 'uploading' : 'local';
+  }
+
+  /** Starts the queue over, whatever it was waiting for. */
+  restart(): void {
+    this.running?.queue.restart();
+  }
+
+  /** A retry by hand also offers again what the server rejected. */
+  async retry(): Promise<void> {
+    const { store } = this;
+    for (const [key, { rejected }] of store.summaries) {
+      if (rejected > 0) await store.using(key, (ledger) => ledger && store.put(clearRejections(ledger)));
+    }
+    this.services.cloud.reconnect().catch(() => undefined);
+    this.restart();
+  }
+}

@@ -119,3 +119,11 @@ export function receivesPull({ game, points, halfAfter }: GameReplay, after = po
 export function indexAfter({ points }: GameReplay, after = points.length): number {
   return keyBetween(points[after - 1]?.outcome.point.index, points[after]?.outcome.point.index);
 }
+
+export type GameResult = 'won' | 'lost' | 'tied';
+
+/** Null until the game is final. */
+export function resultOf({ status, scoreUs, scoreThem }: GameSummary): GameResult | null {
+  if (status !== 'final') return null;
+  return scoreUs > scoreThem ? 'won' : scoreUs < scoreThem ? 'lost' : 'tied';
+}

@@ -50,5 +50,7 @@ export interface Sharing {
 
 /** Browser tabs share one storage and would overwrite each other's work, so only the latest may run. */
 export interface WindowLock {
-  claim(onLost: () => void): void;
+  claim(onLost: () => void): Unsubscribe;
+  /** Starts this tab afresh, from what the other one stored. */
+  reclaim(): void;
 }

@@ -19,10 +19,10 @@ const rosterOf = memoizeWeak((records: readonly Stored<'players'>[]) => {
   return { players, playersById: new Map(players.map((player) => [player.id, player])) };
 });
 
-/** Null unless the user is a member and the team's own record is here. */
+/** Null unless the user is a member and the team's first sync is over. */
 export const teamViewOf = memoizeWeak((ledger: Ledger): TeamView | null => {
   const [team] = recordsIn(ledger, 'teams');
-  const { role, playerId = null, inviteCode = null, downloaded = false } = ledger.notes;
-  if (!team || team.deleted || !role) return null;
-  return { team, role, playerId, inviteCode, downloaded, ...rosterOf(recordsIn(ledger, 'players')) };
+  const { role, playerId = null, inviteCode = null, downloaded } = ledger.notes;
+  if (!team || team.deleted || !role || !downloaded) return null;
+  return { team, role, playerId, inviteCode, ...rosterOf(recordsIn(ledger, 'players')) };
 });

@@ -4,7 +4,7 @@ import type { ServerService } from '../services/server';
 import type { LedgerKey } from '../store/ledger';
 import type { Store } from '../store/store';
 import { canEdit } from '../types/account';
-import type { SyncState } from '../types/views';
+import type { SyncFailure, SyncState } from '../types/views';
 import { Emitter } from '../utils/emitter';
 import { Memberships } from './memberships';
 import { clearRejections } from './merge';
@@ -15,9 +15,6 @@ interface SyncServices {
   server: ServerService;
   connectivity: Connectivity;
 }
-
-/** Why an upload has stopped. */
-export type SyncFailure = 'unreachable' | 'rejected' | 'notEditor';
 
 /** Keeps a store and the cloud in step while the user's session is valid, and tells how that is going. */
 export class Sync extends Emitter {

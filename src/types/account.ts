@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField } from './fields';
+import { idField, timeField } from './fields';
 
 export const ROLES = ['owner', 'editor', 'viewer'] as const;
 
@@ -7,6 +7,7 @@ export const userSchema = z.object({
   id: idField,
   email: z.string(),
   displayName: z.string(),
+  createdAt: timeField,
 });
 
 /** Stored at `memberships/{teamId}_{userId}` and written only by the server. */

@@ -11,14 +11,15 @@ export interface TeamView {
   playerId: string | null;
   /** Known to owners and editors, once the server has made the team. */
   inviteCode: string | null;
-  /** False until the first sync on this device has finished. */
-  downloaded: boolean;
   /** Active and archived, by number. */
   players: readonly Player[];
   playersById: PlayersById;
 }
 
 export type SyncState = 'local' | 'uploading' | 'synced' | 'failed';
+
+/** Why an upload has stopped. */
+export type SyncFailure = 'unreachable' | 'rejected' | 'notEditor';
 
 /** Something that is read from the device on demand. */
 export type Loadable<T> =

@@ -1,1 +1,1 @@
-export const auth = {} as const;
+export const auth = { signIn: 'Sign in', email: 'E-mail', password: 'Password' } as const;

@@ -1,1 +1,32 @@
-export const plays = {} as const;
+export const plays = {
+  type: {
+    pass: 'Pass',
+    goal: 'Goal',
+    throwaway: 'Throwaway',
+    drop: 'Drop',
+    stall: 'Stall',
+    block: 'Block',
+    callahan: 'Callahan',
+    opp_turn: 'They turned it',
+    opp_goal: 'They scored',
+  },
+  words: {
+    pass: '{{actor}} to {{receiver}}',
+    goal: 'Goal: {{actor}} to {{receiver}}',
+    throwaway: 'Throwaway by {{actor}}',
+    drop: 'Drop by {{receiver}}, from {{actor}}',
+    stall: 'Stall on {{actor}}',
+    block: 'Block by {{actor}}',
+    callahan: 'Callahan by {{actor}}',
+    opp_turn: 'They turned it',
+    opp_goal: 'They scored',
+    droppedPull: 'Pull dropped by {{receiver}}',
+    theirCallahan: 'They scored a Callahan',
+  },
+  tag: { huck: 'Huck', layout: 'Layout', sky: 'Sky', greatest: 'Greatest', callahan: 'Callahan' },
+  pullOutcome: { caught: 'Caught', landed: 'Landed', brick: 'Brick', none: 'Not timed' },
+  offense: 'Offense',
+  defense: 'Defense',
+  point: 'Point {{number}}',
+  halfTime: 'Half-time',
+} as const;

@@ -1,1 +1,19 @@
-export const teams = {} as const;
+export const teams = {
+  title: 'Teams',
+  yours: 'Your teams',
+  emptyTitle: 'No teams yet',
+  emptyMessage: 'Start a team to track its games, or join one with the code from your coach.',
+  createFirst: 'Create your first team',
+  create: 'Create team',
+  join: 'Join with code',
+  newTitle: 'New team',
+  editTitle: 'Team details',
+  name: 'Team name',
+  division: 'Division',
+  divisions: { open: 'Open', women: 'Women', mixed: 'Mixed' },
+  seasonStart: 'Season starts in',
+  seasonStartHint: 'Stats are grouped into seasons of twelve months from here.',
+  players_one: '{{count}} player',
+  players_other: '{{count}} players',
+  liveNow: 'Live now',
+} as const;

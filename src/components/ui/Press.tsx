@@ -1,0 +1,64 @@
+import { composeRestyleFunctions, useRestyle } from '@shopify/restyle';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
+import type { Theme } from '../../config/theme';
+import { surfaceFunctions, useTheme, type SurfaceProps } from './restyle';
+
+export type PressRole = 'button' | 'link' | 'tab' | 'radio' | 'checkbox' | 'switch';
+
+export interface PressProps extends SurfaceProps {
+  role: PressRole;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+  /** A row fills while pressed; anything with a fill of its own dims. */
+  feedback?: 'dim' | 'fill';
+  testID?: string;
+  children?: ReactNode;
+}
+
+const restyleFunctions = composeRestyleFunctions<Theme, SurfaceProps>(surfaceFunctions);
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 }, disabled: { opacity: 0.35 } });
+
+function selectionProps(
+  role: PressRole,
+  selected: boolean | undefined,
+): PressableProps & { 'aria-pressed'?: boolean } {
+  if (role === 'tab') return { 'aria-selected': selected };
+  if (role === 'button' || role === 'link')
+    return { 'aria-pressed': selected, accessibilityState: { selected } };
+  return { 'aria-checked': selected ?? false };
+}
+
+/** The one thing that can be tapped. */
+export function Press({
+  role,
+  label,
+  onPress,
+  selected,
+  disabled = false,
+  feedback = 'dim',
+  testID,
+  children,
+  ...surface
+}: PressProps): ReactElement {
+  const { style } = useRestyle(restyleFunctions, surface) as { style?: ViewStyle };
+  const { colors } = useTheme();
+  const pressedStyle = feedback === 'fill' ? { backgroundColor: colors.pressed } : styles.dimmed;
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      testID={testID}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      {...selectionProps(role, selected)}
+    >
+      {children}
+    </Pressable>
+  );
+}

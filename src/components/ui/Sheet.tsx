@@ -1,0 +1,117 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
+import { IconButton } from './IconButton';
+import { Box, Surface, Text, useTheme } from './restyle';
+
+const MAX_WIDTH = 640;
+const SLIDE = { duration: 160 };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <Surface
+      variant="card"
+      style={style}
+      backgroundColor="page"
+      borderRadius="none"
+      borderTopLeftRadius="xl"
+      borderTopRightRadius="xl"
+      borderBottomWidth={0}
+    />
+  );
+}
+
+/**
+ * A bottom sheet, open for as long as it is rendered. Its children render at the app's root,
+ * outside the screen's navigation context.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheetModal>(null);
+  const isRendered = useRef(true);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { colors, spacing } = useTheme();
+
+  const handleBack = useEffectEvent((): boolean => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    isRendered.current = true;
+    sheet.current?.present();
+    const back =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => handleBack())
+        : null;
+    return () => {
+      isRendered.current = false;
+      back?.remove();
+    };
+  }, []);
+
+  const renderBackdrop = useCallback(
+    ({ style }: BottomSheetBackdropProps) => (
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => sheet.current?.dismiss()}
+        style={[style, StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+    ),
+    [colors.scrim],
+  );
+
+  // The library reports a dismissal after an unmount too, when the screen may have opened its next sheet.
+  const handleDismiss = (): void => {
+    if (isRendered.current) onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      animationConfigs={SLIDE}
+      maxDynamicContentSize={height - insets.top - spacing.xl}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={Background}
+      handleComponent={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView>
+        <Box
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          paddingHorizontal="l"
+          style={{ paddingBottom: insets.bottom + spacing.l }}
+        >
+          <Box flexDirection="row" alignItems="center" paddingVertical="s">
+            <Text variant="heading" role="heading" aria-level={2} flex={1}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Box>
+          {children}
+        </Box>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Longer than the gap in a double tap, shorter than it takes to read a new screen. */
+const SHIELD_MS = 400;
+
+const TapShieldContext = createContext<() => void>(() => undefined);
+
+/** Call it with a tap that replaces the screen, so that the second half of a double tap presses nothing. */
+export function useTapShield(): () => void {
+  return useContext(TapShieldContext);
+}
+
+export function TapShieldProvider({ children }: { children: ReactNode }): ReactElement {
+  const [isRaised, setRaised] = useState(false);
+  const raise = useCallback(() => setRaised(true), []);
+
+  useEffect(() => {
+    if (!isRaised) return undefined;
+    const timer = setTimeout(() => setRaised(false), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, [isRaised]);
+
+  return (
+    <TapShieldContext value={raise}>
+      {children}
+      {isRaised && (
+        <View testID="tap-shield" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
+      )}
+    </TapShieldContext>
+  );
+}

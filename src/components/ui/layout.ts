@@ -1,0 +1,19 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { THEMES } from '../../config/theme';
+
+const { spacing } = THEMES.standard;
+const column = { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.l } as const;
+
+/** A screen's column. A list passes `content` or `wideContent` as its `contentContainerStyle`. */
+export const pageStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+  column: { ...column, maxWidth: 640 },
+  content: { ...column, maxWidth: 640, flexGrow: 1, paddingBottom: spacing.xl },
+  wideContent: { ...column, maxWidth: 1240, flexGrow: 1, paddingBottom: spacing.xl },
+});
+
+/** There is room for two columns, as on a tablet or a laptop. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= 760;
+}

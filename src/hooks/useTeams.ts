@@ -1,0 +1,26 @@
+import sortBy from 'lodash/sortBy';
+import { useSession } from '../context/SessionContext';
+import { createTeam, updateTeam, type TeamDetails } from '../store/commands/teams';
+import { teamKey } from '../store/ledger';
+import { teamViewOf } from '../store/views';
+import type { Loadable, TeamView } from '../types/views';
+import { useStoreValue } from './useStoreValue';
+
+/** The user's teams that are whole on this device, by name. */
+export function useTeams(): TeamView[] {
+  const teams = useStoreValue((store) => store.teams).flatMap((ledger) => teamViewOf(ledger) ?? []);
+  return sortBy(teams, ({ team }) => team.name.toLowerCase());
+}
+
+export function useTeam(teamId: string): Loadable<TeamView> {
+  const ledger = useStoreValue((store) => store.get(teamKey(teamId)));
+  const value = ledger && teamViewOf(ledger);
+  if (value) return { state: 'ready', value };
+  return { state: ledger?.notes.role ? 'loading' : 'missing' };
+}
+
+/** Saves a team's details, as a new team when no id is given. */
+export function useSaveTeam(): (details: TeamDetails, teamId?: string) => void {
+  const { store } = useSession();
+  return (details, teamId) => (teamId ? updateTeam(store, teamId, details) : void createTeam(store, details));
+}

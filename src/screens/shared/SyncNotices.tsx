@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { EmptyState, Notice, ProgressBar } from '../../components/ui';
+import { useRetrySync, useSyncStatus } from '../../hooks/useSync';
+import { t } from '../../i18n';
+
+export function FirstSyncProgress({ progress }: { progress: number }): ReactElement {
+  const { isOnline } = useSyncStatus();
+  return (
+    <EmptyState
+      icon="cloud-download-outline"
+      title={t('sync.first.title')}
+      message={t(isOnline ? 'sync.first.message' : 'sync.first.offline')}
+    >
+      <ProgressBar label={t('sync.first.title')} value={progress} />
+    </EmptyState>
+  );
+}
+
+/** The one thing about storage or sync that the user most needs to know, if any. */
+export function SyncNotice(): ReactElement | null {
+  const { isOnline, isSessionExpired, failure, hasUnreadable, signInAgain } = useSyncStatus();
+  const retry = useRetrySync();
+  if (isSessionExpired) {
+    return (
+      <Notice
+        tone="danger"
+        message={t('sync.expired')}
+        action={{ label: t('sync.signIn'), onPress: signInAgain }}
+      />
+    );
+  }
+  if (hasUnreadable) return <Notice tone="danger" message={t('sync.unreadable')} />;
+  if (!isOnline) return <Notice tone="accent" icon="cloud-offline-outline" message={t('sync.offline')} />;
+  if (!failure) return null;
+  const action = failure === 'notEditor' ? undefined : { label: t('common.retry'), onPress: retry };
+  return <Notice tone="danger" message={t(`sync.failure.${failure}`)} action={action} />;
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { TeamForm } from '../../components/teams/TeamForm';
+import { useSaveTeam } from '../../hooks/useTeams';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../types/navigation';
+
+export function NewTeamScreen({ navigation }: ScreenProps<'NewTeam'>): ReactElement {
+  const saveTeam = useSaveTeam();
+  return (
+    <TeamForm
+      title={t('teams.newTitle')}
+      submitLabel={t('teams.create')}
+      initial={{ name: '', division: 'open', seasonStartMonth: 1 }}
+      onSubmit={(details) => {
+        saveTeam(details);
+        navigation.goBack();
+      }}
+    />
+  );
+}

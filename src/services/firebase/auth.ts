@@ -1,0 +1,66 @@
+import Constants from 'expo-constants';
+import {
+  createUserWithEmailAndPassword,
+  isSignInWithEmailLink,
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  sendSignInLinkToEmail,
+  signInWithEmailAndPassword,
+  signInWithEmailLink,
+  signOut,
+  updateProfile,
+  type ActionCodeSettings,
+  type Auth,
+  type User as FirebaseUser,
+  type UserCredential,
+} from 'firebase/auth';
+import { Platform } from 'react-native';
+import type { User } from '../../types/account';
+import { MAX_NAME_LENGTH } from '../../types/fields';
+import type { AuthService } from '../auth';
+import { rethrow } from './errors';
+
+function toUser({ uid, email, displayName, metadata }: FirebaseUser): User {
+  const address = email ?? '';
+  return {
+    id: uid,
+    email: address,
+    // An account made through a sign-in link has no name.
+    displayName: displayName ?? address.replace(/@.*/, '').slice(0, MAX_NAME_LENGTH),
+    createdAt: Date.parse(metadata.creationTime ?? '') || 0,
+  };
+}
+
+function signedIn({ user }: UserCredential): User {
+  return toUser(user);
+}
+
+/** A link comes back to this site in a browser, and opens the app on a phone. */
+function linkSettings(auth: Auth): ActionCodeSettings {
+  if (Platform.OS === 'web') return { url: window.location.origin, handleCodeInApp: true };
+  const bundleId = Constants.expoConfig?.ios?.bundleIdentifier;
+  const packageName = Constants.expoConfig?.android?.package;
+  return {
+    url: `https://${auth.config.authDomain}`,
+    handleCodeInApp: true,
+    iOS: bundleId ? { bundleId } : undefined,
+    android: packageName ? { packageName } : undefined,
+  };
+}
+
+export function createAuthService(auth: Auth): AuthService {
+  return {
+    watchUser: (listener) => onAuthStateChanged(auth, (user) => listener(user && toUser(user))),
+    signIn: (email, password) => signInWithEmailAndPassword(auth, email, password).then(signedIn, rethrow),
+    createAccount: async (email, password, displayName) => {
+      const { user } = await createUserWithEmailAndPassword(auth, email, password).catch(rethrow);
+      await updateProfile(user, { displayName }).catch(rethrow);
+      return toUser(user);
+    },
+    sendPasswordReset: (email) => sendPasswordResetEmail(auth, email).catch(rethrow),
+    sendSignInLink: (email) => sendSignInLinkToEmail(auth, email, linkSettings(auth)).catch(rethrow),
+    isSignInLink: (link) => isSignInWithEmailLink(auth, link),
+    signInWithLink: (email, link) => signInWithEmailLink(auth, email, link).then(signedIn, rethrow),
+    signOut: () => signOut(auth).catch(rethrow),
+  };
+}

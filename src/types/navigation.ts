@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Teams: undefined;
+  Games: undefined;
+  Settings: undefined;
+};
+
+type OfTeam = { teamId: string };
+type OfGame = { gameId: string };
+
+export type Routes = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ResetPassword: undefined;
+  SignInLink: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewTeam: undefined;
+  JoinTeam: undefined;
+  DeleteAccount: undefined;
+
+  Roster: OfTeam;
+  EditTeam: OfTeam;
+  Invite: OfTeam;
+  Members: OfTeam;
+  NewPlayer: OfTeam;
+  EditPlayer: OfTeam & { playerId: string };
+  PlayerProfile: OfTeam & { playerId: string };
+  Attendance: OfTeam;
+  NewSession: OfTeam;
+  EditSession: OfTeam & { sessionId: string };
+  ImportRoster: OfTeam;
+  ImportGames: OfTeam;
+  TeamStats: OfTeam;
+
+  NewGame: Partial<OfTeam> | undefined;
+  EditGame: OfGame;
+  Tracker: OfGame;
+  /** With `pointId` it opens at that point. */
+  Feed: OfGame & { pointId?: string };
+  Recap: OfGame;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends Routes {}
+  }
+}

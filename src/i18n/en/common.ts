@@ -11,6 +11,7 @@ export const common = {
   loading: 'Loading',
   none: '—',
   unknownPlayer: 'Unknown',
+  others: 'Others',
   score: '{{us}}–{{them}}',
   seconds: '{{seconds}} s',
   lower: 'Lower {{label}}',

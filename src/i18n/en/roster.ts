@@ -1,1 +1,58 @@
-export const roster = {} as const;
+export const roster = {
+  title: 'Roster',
+  add: 'Add player',
+  edit: 'Edit player',
+  filter: { label: 'Players to show', active: 'Active', inactive: 'Inactive' },
+  links: { stats: 'Team stats', attendance: 'Attendance', mine: 'My stats', invite: 'Invite' },
+  menu: {
+    title: 'Team menu',
+    members: 'Members',
+    manage: 'Roles and linked players',
+    leave: 'Your role, or leave the team',
+  },
+  options: 'Options for {{name}}',
+  archive: 'Archive',
+  archiveDetail: 'An archived player leaves the line picker and keeps their stats.',
+  archived: 'Archived {{name}}',
+  restore: 'Restore',
+  restored: 'Restored {{name}}',
+  sharedNumber: 'Same number',
+  sharedNotice: 'More than one active player wears {{number}}.',
+  sharedDetail: 'The number was given out on two devices.',
+  fix: 'Change',
+  renumber: {
+    title: 'Pick another number',
+    message: 'An active player now wears {{number}}. Which number does {{name}} come back with?',
+    full: 'Every number from 0 to 99 is in use. Archive someone first.',
+  },
+  empty: {
+    title: 'No players yet',
+    editor: 'Add them one by one, or bring them in from a spreadsheet or from UltiAnalytics.',
+    viewer: 'Players show up here as soon as your coach adds them.',
+  },
+  none: {
+    active: { title: 'No active players', message: 'Everyone is archived. They are under Inactive.' },
+    inactive: {
+      title: 'No inactive players',
+      message: 'Archived players are kept here, with all their stats.',
+    },
+  },
+  missing: {
+    title: 'Player not found',
+    message: 'They are not on this team, or have not reached this device yet.',
+  },
+  field: {
+    name: 'Name',
+    number: 'Jersey number',
+    position: 'Position',
+    line: 'Line',
+    genderMatch: 'Gender match',
+  },
+  form: {
+    newTitle: 'New player',
+    genderMatchHint: 'Male-matching or female-matching player. Lines are checked against the ratio.',
+    active: 'Active',
+    another: 'Save and add another',
+    added: 'Added #{{number}} {{name}}',
+  },
+} as const;

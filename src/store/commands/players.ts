@@ -1,11 +1,11 @@
-import { wearerOf } from '../../engine/roster';
+import { takesWornNumber } from '../../engine/roster';
 import type { Fields, Player } from '../../types/records';
 import type { Draft } from '../draft';
 import { recordsIn } from '../ledger';
 
-function requireFreeNumber(draft: Draft, { number, active }: Fields<'players'>, playerId?: string): void {
-  if (active && wearerOf(recordsIn(draft.ledger, 'players'), number, playerId)) {
-    throw new Error(`An active player already wears ${number}`);
+function requireFreeNumber(draft: Draft, fields: Fields<'players'>, before?: Player): void {
+  if (takesWornNumber(recordsIn(draft.ledger, 'players'), fields, before)) {
+    throw new Error(`An active player already wears ${fields.number}`);
   }
 }
 
@@ -17,8 +17,17 @@ export function addPlayer(draft: Draft, fields: Fields<'players'>, id?: string):
 export function updatePlayer(draft: Draft, playerId: string, changes: Partial<Fields<'players'>>): void {
   const player = recordsIn(draft.ledger, 'players').find(({ id }) => id === playerId);
   if (!player) return;
-  const changed = { ...player, ...changes };
-  // A duplicate made on two devices while apart must not block other edits.
-  if (changed.number !== player.number || !player.active) requireFreeNumber(draft, changed, playerId);
+  requireFreeNumber(draft, { ...player, ...changes }, player);
   draft.update('players', player, changes);
+}
+
+/** False, and nothing changes, when an active player wears the number. */
+export function restorePlayer(draft: Draft, playerId: string, newNumber?: number): boolean {
+  const players = recordsIn(draft.ledger, 'players');
+  const player = players.find(({ id }) => id === playerId);
+  if (!player) return false;
+  const jersey = { active: true, number: newNumber ?? player.number };
+  if (takesWornNumber(players, jersey, player)) return false;
+  draft.update('players', player, jersey);
+  return true;
 }

@@ -1,7 +1,10 @@
 import sortBy from 'lodash/sortBy';
-import type { Player } from '../types/records';
+import type { Player, Point } from '../types/records';
 import { fitsRatio, type Ratio } from './mixed';
 import type { GameReplay } from './replay';
+
+/** What is decided before a point starts. */
+export type LineCall = Pick<Point, 'lineup' | 'startedOnOffense' | 'majority'>;
 
 export interface Workload {
   played: number;

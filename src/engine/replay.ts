@@ -127,3 +127,9 @@ export function resultOf({ status, scoreUs, scoreThem }: GameSummary): GameResul
   if (status !== 'final') return null;
   return scoreUs > scoreThem ? 'won' : scoreUs < scoreThem ? 'lost' : 'tied';
 }
+
+/** When the game's latest play, or else its latest point, was logged. */
+export function lastLoggedAt({ points }: GameReplay): number | null {
+  const outcome = points.at(-1)?.outcome;
+  return outcome ? (outcome.plays.at(-1)?.action ?? outcome.point).createdAt : null;
+}

@@ -33,3 +33,10 @@ export function scoreText({ scoreUs, scoreThem }: { scoreUs: number; scoreThem: 
 export function hangText(ms: number | null): string {
   return ms === null ? t('common.none') : t('common.seconds', { seconds: (ms / 1000).toFixed(1) });
 }
+
+/** A name that fits a tracker button: "Theo L." */
+export function shortName(name: string): string {
+  const [first = name, ...rest] = name.split(/\s+/);
+  const [initial] = rest.at(-1) ?? '';
+  return name.length <= 10 || !initial ? name : `${first} ${initial}.`;
+}

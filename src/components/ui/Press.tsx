@@ -15,6 +15,8 @@ export interface PressProps extends SurfaceProps {
   disabled?: boolean;
   /** A row fills while pressed; anything with a fill of its own dims. */
   feedback?: 'dim' | 'fill';
+  /** Stays at full contrast when disabled, because its text labels something else too. */
+  staysLegible?: boolean;
   testID?: string;
   children?: ReactNode;
 }
@@ -41,6 +43,7 @@ export function Press({
   selected,
   disabled = false,
   feedback = 'dim',
+  staysLegible = false,
   testID,
   children,
   ...surface
@@ -55,7 +58,7 @@ export function Press({
       disabled={disabled}
       testID={testID}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && !staysLegible && styles.disabled]}
       {...selectionProps(role, selected)}
     >
       {children}

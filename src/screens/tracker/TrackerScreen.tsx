@@ -1,28 +1,30 @@
-import { useState, type ReactElement } from 'react';
-import { IconButton, Screen } from '../../components/ui';
-import { t } from '../../i18n';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useQueueUpload } from '../../hooks/useTracking';
 import type { ScreenProps } from '../../types/navigation';
-import { GameMenu } from '../games/GameMenu';
 import { GameGate } from '../shared/gates';
+import { Tracker } from './Tracker';
 
-export function TrackerScreen({ route }: ScreenProps<'Tracker'>): ReactElement {
-  const [isOpen, setOpen] = useState(false);
+/** However the game ended, its recap takes the tracker's place. */
+function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): null {
+  const isFocused = useIsFocused();
+  const queueUpload = useQueueUpload();
+  const handOver = useEffectEvent(() => {
+    queueUpload();
+    navigation.replace('Recap', route.params);
+  });
+  useEffect(() => {
+    if (isFocused) handOver();
+  }, [isFocused]);
+  return null;
+}
+
+export function TrackerScreen(props: ScreenProps<'Tracker'>): ReactElement {
   return (
-    <GameGate gameId={route.params.gameId} needs="editor">
-      {(live) => (
-        <Screen
-          title={live.replay.game.opponent}
-          actions={
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('games.menu.title')}
-              onPress={() => setOpen(true)}
-            />
-          }
-        >
-          {isOpen && <GameMenu live={live} onClose={() => setOpen(false)} />}
-        </Screen>
-      )}
+    <GameGate gameId={props.route.params.gameId} needs="editor">
+      {(live, view) =>
+        live.replay.status === 'final' ? <HandOverToRecap {...props} /> : <Tracker live={live} view={view} />
+      }
     </GameGate>
   );
 }

@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import xor from 'lodash/xor';
 import { ACTION_RULES, conformPlay, isTheirCallahan, type PlayDetails } from '../../engine/legality';
-import { isValidLine } from '../../engine/lines';
+import { isValidLine, type LineCall } from '../../engine/lines';
 import { canLog, isDroppedPull, type PointOutcome } from '../../engine/point';
 import { indexAfter } from '../../engine/replay';
 import {
@@ -18,8 +18,6 @@ import { liveGameOf } from '../live';
 import { applyCap, replayIn, resumeGame, takeOver } from './games';
 
 // Each command checks the game as it is now, so a tap on a button that is about to be disabled does nothing.
-
-export type LineCall = Pick<Point, 'lineup' | 'startedOnOffense' | 'majority'>;
 
 export function createPoint(
   draft: Draft,
@@ -65,9 +63,11 @@ export function startPoint(draft: Draft, call: LineCall): void {
   if (status === 'final' || current || !isValidLine(call.lineup, game.playersOnField)) return;
   createPoint(draft, points.length, call);
   takeOver(draft);
+  if (points.length > 0) return;
+  if (call.majority) draft.update('games', game, { firstMajority: call.majority });
   // A game entered for a past day, as from video, keeps its date.
   const { now } = draft.author;
-  if (points.length === 0 && game.startedAt >= startOfDay(now).getTime()) {
+  if (game.startedAt >= startOfDay(now).getTime()) {
     draft.update('games', game, { startedAt: now });
   }
 }

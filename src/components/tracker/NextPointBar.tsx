@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import type { Ratio } from '../../engine/mixed';
+import { t } from '../../i18n';
+import { Box, Chip, Icon } from '../ui';
+import { Countdown } from './Timers';
+
+interface NextPointBarProps {
+  isOnOffense: boolean;
+  ratio: Ratio | null;
+  /** When the last point ended. */
+  countdownFrom: number | null;
+  onSwitchSide: () => void;
+  onSwitchRatio: () => void;
+}
+
+export function NextPointBar({
+  isOnOffense,
+  ratio,
+  countdownFrom,
+  onSwitchSide,
+  onSwitchRatio,
+}: NextPointBarProps): ReactElement {
+  const chip = { icon: 'swap-horizontal', flexShrink: 1, maxFontScale: 1.1 } as const;
+  return (
+    <Box flexDirection="row" alignItems="center" gap="xs">
+      <Chip
+        {...chip}
+        label={t(isOnOffense ? 'games.form.theyPull' : 'games.form.wePull')}
+        onPress={onSwitchSide}
+      />
+      {ratio && (
+        <Chip
+          {...chip}
+          label={t('tracker.line.ratio', ratio)}
+          disabled={ratio.fmp === ratio.mmp}
+          staysLegible
+          onPress={onSwitchRatio}
+        />
+      )}
+      <Box flex={1} />
+      {countdownFrom !== null && (
+        <>
+          <Icon name="timer-outline" color="textSoft" />
+          <Countdown key={countdownFrom} since={countdownFrom} />
+        </>
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { hangTime } from '../../engine/timers';
+import { t } from '../../i18n';
+import { hangText, playerName, shortName } from '../../i18n/playText';
+import type { Point } from '../../types/records';
+import type { PlayersById } from '../../types/views';
+import { Box, joinDetails } from '../ui';
+import { Key } from './Key';
+import { PullClock } from './Timers';
+
+const STOPS = ['caught', 'landed', 'brick'] as const;
+
+interface PullKeysProps {
+  point: Point;
+  players: PlayersById;
+  isAskingPuller: boolean;
+  onStart: () => void;
+  onStop: (pull: Pick<Point, 'pullHangMs' | 'pullOutcome'>) => void;
+  onAskPuller: () => void;
+}
+
+/** Shown until the point's first play, so skipping the timer costs no tap. */
+export function PullKeys({
+  point,
+  players,
+  isAskingPuller,
+  onStart,
+  onStop,
+  onAskPuller,
+}: PullKeysProps): ReactElement {
+  const [startedAt, setStartedAt] = useState<number | null>(null);
+  const { pullOutcome, pullHangMs, pullerId } = point;
+
+  const handleStart = (): void => {
+    setStartedAt(Date.now());
+    onStart();
+  };
+  const handleStop = (outcome: Point['pullOutcome'], since: number): void => {
+    setStartedAt(null);
+    onStop({ pullOutcome: outcome, pullHangMs: hangTime(Date.now() - since) });
+  };
+
+  if (startedAt !== null) {
+    return (
+      <Box flexDirection="row" alignItems="center" gap="xs">
+        <Box flex={1}>
+          <PullClock since={startedAt} />
+        </Box>
+        {STOPS.map((outcome) => (
+          <Key
+            key={outcome}
+            title={t(`plays.pullOutcome.${outcome}`)}
+            isFilled
+            onPress={() => handleStop(outcome, startedAt)}
+          />
+        ))}
+      </Box>
+    );
+  }
+  const timed = joinDetails([hangText(pullHangMs), t(`plays.pullOutcome.${pullOutcome}`)]);
+  const puller = pullerId === null ? t('common.none') : shortName(playerName(players, pullerId));
+  return (
+    <Box flexDirection="row" gap="xs">
+      <Key
+        title={t('tracker.pull.start')}
+        detail={pullOutcome === 'none' ? t('tracker.pull.startHint') : timed}
+        onPress={handleStart}
+      />
+      {!point.startedOnOffense && (
+        <Key
+          title={t('tracker.pull.puller')}
+          detail={isAskingPuller ? t('tracker.ask.puller') : puller}
+          isFilled={isAskingPuller}
+          onPress={onAskPuller}
+        />
+      )}
+    </Box>
+  );
+}

@@ -4,7 +4,6 @@ import { playerLabel, shortName } from '../../i18n/playText';
 import type { Player, PlayerRef } from '../../types/records';
 import { Box, Icon, Press, Text } from '../ui';
 import { Key } from './Key';
-import { MAX_FONT_SCALE } from './sizes';
 
 interface PlayerTileProps {
   playerId: PlayerRef;

@@ -10,6 +10,8 @@ import { PullClock } from './Timers';
 
 const STOPS = ['caught', 'landed', 'brick'] as const;
 
+const hangSince = (startedAt: number): number | null => hangTime(Date.now() - startedAt);
+
 interface PullKeysProps {
   point: Point;
   players: PlayersById;
@@ -37,7 +39,7 @@ export function PullKeys({
   };
   const handleStop = (outcome: Point['pullOutcome'], since: number): void => {
     setStartedAt(null);
-    onStop({ pullOutcome: outcome, pullHangMs: hangTime(Date.now() - since) });
+    onStop({ pullOutcome: outcome, pullHangMs: hangSince(since) });
   };
 
   if (startedAt !== null) {

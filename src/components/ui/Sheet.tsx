@@ -4,7 +4,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
@@ -14,9 +22,14 @@ import { Box, Surface, Text, useTheme } from './restyle';
 const MAX_WIDTH = 640;
 const SLIDE = { duration: 160 };
 
+/** A row of buttons, until the footer is measured. */
+const USUAL_FOOTER_HEIGHT = 73;
+
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** A row of actions that stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,12 +51,13 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
  * A bottom sheet, open for as long as it is rendered. Its children render at the app's root,
  * outside the screen's navigation context.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
   const isRendered = useRef(true);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { colors, spacing } = useTheme();
+  const { colors, spacing, strokes } = useTheme();
+  const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT + insets.bottom);
 
   const handleBack = useEffectEvent((): boolean => {
     onClose();
@@ -95,23 +109,41 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView>
-        <Box
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          paddingHorizontal="l"
-          style={{ paddingBottom: insets.bottom + spacing.l }}
-        >
-          <Box flexDirection="row" alignItems="center" paddingVertical="s">
-            <Text variant="heading" role="heading" aria-level={2} flex={1}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      <Box role="dialog" aria-modal aria-label={title} flex={1}>
+        <BottomSheetScrollView>
+          <Box
+            paddingHorizontal="l"
+            style={{ paddingBottom: (footer ? footerHeight : insets.bottom) + spacing.l }}
+          >
+            <Box flexDirection="row" alignItems="center" paddingVertical="s">
+              <Text variant="heading" role="heading" aria-level={2} flex={1}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Box>
+            {children}
           </Box>
-          {children}
-        </Box>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+        {/* The library's own footer would sit outside the dialog, where a screen reader cannot go. */}
+        {footer ? (
+          <Surface
+            variant="ruleAbove"
+            backgroundColor="page"
+            position="absolute"
+            bottom={0}
+            left={strokes.line}
+            right={strokes.line}
+            flexDirection="row"
+            gap="s"
+            paddingHorizontal="l"
+            paddingTop="m"
+            style={{ paddingBottom: insets.bottom + spacing.m }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </Surface>
+        ) : null}
+      </Box>
     </BottomSheetModal>
   );
 }

@@ -1,3 +1,4 @@
+import { useSession } from '../context/SessionContext';
 import {
   deletePlay,
   deletePoint,
@@ -5,7 +6,8 @@ import {
   editPoint,
   insertPlay,
   insertScoreOnlyPoint,
-  restorePlay,
+  undoDelete,
+  type DeletedPlay,
 } from '../store/commands/repairs';
 import { resolveRivalPoints, resolveRivalRuns } from '../store/commands/rivals';
 import { gameKey } from '../store/ledger';
@@ -15,7 +17,6 @@ const REPAIRS = {
   editPlay,
   insertPlay,
   deletePlay,
-  restorePlay,
   editPoint,
   insertScoreOnlyPoint,
   deletePoint,
@@ -25,4 +26,10 @@ const REPAIRS = {
 
 export function useRepairs(gameId: string): Bound<typeof REPAIRS> {
   return useCommands(gameKey(gameId), REPAIRS);
+}
+
+/** Takes a deletion back, also once its screen has closed. Resolves to whether it could. */
+export function useUndoDelete(): (deleted: DeletedPlay) => Promise<boolean> {
+  const { store } = useSession();
+  return (deleted) => undoDelete(store, deleted).catch(() => false);
 }

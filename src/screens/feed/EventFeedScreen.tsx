@@ -1,6 +1,108 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui';
+import { useState, type ReactElement } from 'react';
+import { FeedList } from '../../components/feed/FeedList';
+import type { RepairTarget } from '../../components/feed/repairTarget';
+import { ScoreBar } from '../../components/feed/ScoreBar';
+import { Box, Button, EmptyState, IconButton, pageStyles, Screen, Surface } from '../../components/ui';
+import { nextToReview } from '../../engine/repair';
+import type { GameReplay } from '../../engine/replay';
+import { t } from '../../i18n';
+import { canEdit } from '../../types/account';
+import type { ScreenProps } from '../../types/navigation';
+import type { TeamView } from '../../types/views';
+import { GameGate } from '../shared/gates';
+import { Repair } from './Repair';
+import { useFixPlay } from './usePlayRepairs';
 
-export function EventFeedScreen(): ReactElement {
-  return <Screen title="Feed">{null}</Screen>;
+interface EventFeedProps {
+  replay: GameReplay;
+  team: TeamView;
+  pointId?: string;
+  onTrack: () => void;
+}
+
+function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactElement {
+  const [target, setTarget] = useState<RepairTarget | null>(null);
+  const [focus, setFocus] = useState({ pointId });
+  const fixPlay = useFixPlay(replay.game.id);
+  const isEditor = canEdit(team.role);
+  const { points, current, status } = replay;
+  const toReview = nextToReview(replay, focus.pointId);
+
+  // A missed point was over before the one in play began.
+  const handleMissedPoints = (): void =>
+    setTarget({ kind: 'newPoints', after: points.length - (current ? 1 : 0) });
+
+  const actions = [
+    toReview !== undefined && (
+      <IconButton
+        key="review"
+        icon="warning"
+        color="flag"
+        label={t('feed.nextReview')}
+        onPress={() => setFocus({ pointId: toReview })}
+      />
+    ),
+    isEditor && points.length > 0 && (
+      <IconButton key="add" icon="add" label={t('feed.missed.title')} onPress={handleMissedPoints} />
+    ),
+  ];
+
+  return (
+    <Screen
+      title={t('feed.title')}
+      scroll={false}
+      actions={actions}
+      footer={isEditor && status !== 'final' && <Button label={t('feed.toTracker')} onPress={onTrack} />}
+    >
+      <Surface variant="ruleBelow">
+        <Box style={pageStyles.column}>
+          <ScoreBar summary={replay} />
+        </Box>
+      </Surface>
+      {points.length > 0 ? (
+        <FeedList
+          replay={replay}
+          players={team.playersById}
+          focus={focus}
+          controls={isEditor ? { onOpen: setTarget, onFix: fixPlay } : undefined}
+        />
+      ) : (
+        <EmptyState
+          icon="list-outline"
+          title={t('feed.empty.title')}
+          message={t(isEditor ? 'feed.empty.editor' : 'feed.empty.viewer')}
+        >
+          {isEditor && (
+            <Button kind="secondary" icon="add" label={t('feed.missed.title')} onPress={handleMissedPoints} />
+          )}
+        </EmptyState>
+      )}
+      {isEditor && target && (
+        <Repair
+          target={target}
+          replay={replay}
+          team={team}
+          onOpen={setTarget}
+          onClose={() => setTarget(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EventFeedScreen({ route, navigation }: ScreenProps<'Feed'>): ReactElement {
+  const { gameId, pointId } = route.params;
+  return (
+    <GameGate gameId={gameId}>
+      {({ replay }, team) => (
+        <EventFeed
+          key={`${gameId}/${pointId}`}
+          replay={replay}
+          team={team}
+          pointId={pointId}
+          onTrack={() => navigation.popTo('Tracker', { gameId })}
+        />
+      )}
+    </GameGate>
+  );
 }

@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native';
+import type { GameReplay } from '../../engine/replay';
+import type { PlayersById } from '../../types/views';
+import { Box, pageStyles } from '../ui';
+import { feedItems } from './feedItems';
+import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedCell } from './feedLayout';
+import { FeedRow } from './FeedRow';
+import type { FeedControls } from './repairTarget';
+
+/** A reader this near the end is following the game. */
+const FOLLOW_WITHIN = 60;
+
+const CONTENT_STYLE = [pageStyles.content, { paddingBottom: POINT_GAP }];
+
+interface FeedListProps {
+  replay: GameReplay;
+  players: PlayersById;
+  /** The list goes to this point whenever the object is replaced. With none, a live game opens at its end. */
+  focus: { pointId?: string };
+  /** Absent for a viewer. */
+  controls?: FeedControls;
+}
+
+function SizedList({
+  replay,
+  players,
+  focus,
+  controls,
+  height,
+}: FeedListProps & { height: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cells = layOut(feedItems(replay, !!controls), fontScale);
+  const [opened] = useState(() => {
+    const isUnderWay = replay.status !== 'final';
+    const top = topForPoint(cells, focus.pointId, height) ?? (isUnderWay ? topForEnd(cells, height) : 0);
+    return { focus, isUnderWay, top };
+  });
+  const list = useRef<FlatList<FeedCell>>(null);
+  const scrolled = useRef(0);
+  const contentHeight = useRef(Infinity);
+
+  const showFocus = useEffectEvent(() => {
+    const index = topForPoint(cells, focus.pointId, height);
+    if (focus !== opened.focus && index !== undefined)
+      list.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => showFocus(), [focus]);
+
+  const handleContentSize = (_: number, grown: number): void => {
+    const wasAtEnd = scrolled.current + height >= contentHeight.current - FOLLOW_WITHIN;
+    if (opened.isUnderWay && wasAtEnd && grown > contentHeight.current) {
+      scrolled.current = Math.max(0, grown - height);
+      list.current?.scrollToOffset({ offset: scrolled.current, animated: false });
+    }
+    contentHeight.current = grown;
+  };
+
+  const renderCell: ListRenderItem<FeedCell> = ({ item: { item, length, isLast } }) => (
+    <FeedRow item={item} height={length} isLast={isLast} players={players} controls={controls} />
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      testID="feed"
+      // A viewer's rows take no focus, and a keyboard must still be able to scroll them.
+      tabIndex={controls ? undefined : 0}
+      data={cells}
+      keyExtractor={({ item }) => item.key}
+      renderItem={renderCell}
+      getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
+      initialScrollIndex={opened.top}
+      initialNumToRender={12}
+      maxToRenderPerBatch={8}
+      windowSize={5}
+      onScroll={({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.y;
+      }}
+      onContentSizeChange={handleContentSize}
+      contentContainerStyle={CONTENT_STYLE}
+    />
+  );
+}
+
+/** Measures its room first, since where the list opens depends on how many rows fit. */
+export function FeedList(props: FeedListProps): ReactElement {
+  const [height, setHeight] = useState(0);
+  return (
+    <Box flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {height > 0 && <SizedList {...props} height={height} />}
+    </Box>
+  );
+}

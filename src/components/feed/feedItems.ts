@@ -1,0 +1,50 @@
+import type { Flag } from '../../engine/legality';
+import type { PointOutcome } from '../../engine/point';
+import type { PlayPlace } from '../../engine/repair';
+import type { GameReplay, PointReplay } from '../../engine/replay';
+import { memoizeWeak } from '../../utils/memoize';
+
+/** One row of the feed. */
+export type FeedItem = { key: string; pointId: string } & (
+  | { kind: 'heading'; point: PointReplay }
+  | { kind: 'play'; place: PlayPlace }
+  | { kind: 'flag'; place: PlayPlace; flag: Flag }
+  | { kind: 'addPlay'; at: number }
+  | { kind: 'rivals' | 'unfinished' }
+  | { kind: 'half'; point: PointReplay }
+);
+
+/** Remembered, so that an edit renders only the plays of its own point again. */
+const playItems = memoizeWeak((outcome: PointOutcome) =>
+  outcome.plays.flatMap((play, at): FeedItem[] => {
+    const { action, flag } = play;
+    const item = {
+      kind: 'play',
+      key: action.id,
+      pointId: action.pointId,
+      place: { outcome, at, play },
+    } as const;
+    return flag ? [item, { ...item, kind: 'flag', key: `flag/${action.id}`, flag }] : [item];
+  }),
+);
+
+/** The game in order: each point's heading, its plays, and what it needs. */
+export function feedItems({ points, halfAfter }: GameReplay, isEditable: boolean): FeedItem[] {
+  return points.flatMap((point) => {
+    const { outcome, rivals, isUnfinished, number } = point;
+    const pointId = outcome.point.id;
+    const item = <Kind extends string>(kind: Kind): { kind: Kind; key: string; pointId: string } => ({
+      kind,
+      key: `${kind}/${pointId}`,
+      pointId,
+    });
+    const items: FeedItem[] = [{ ...item('heading'), point }];
+    if (rivals.length + outcome.rivalRuns.length > 0) items.push(item('rivals'));
+    items.push(...playItems(outcome));
+    if (isUnfinished) items.push(item('unfinished'));
+    else if (isEditable && outcome.result === 'open')
+      items.push({ ...item('addPlay'), at: outcome.plays.length });
+    if (number === halfAfter) items.push({ ...item('half'), point });
+    return items;
+  });
+}

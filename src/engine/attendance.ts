@@ -1,4 +1,5 @@
-import type { Mark, Session } from '../types/records';
+import sortBy from 'lodash/sortBy';
+import type { Mark, Player, Session } from '../types/records';
 
 export type MarkStatus = Mark['status'];
 
@@ -9,6 +10,9 @@ export interface MarkedSession {
   session: Session;
   marks: Marks;
 }
+
+/** What a user enters for a session. */
+export type SessionEntry = Pick<Session, 'date' | 'type' | 'note'> & { marks: Marks };
 
 /** The attendance rate is `attended / marked`, so joining the team late costs nothing. */
 export interface AttendanceCounts {
@@ -29,4 +33,24 @@ export function countMarks(statuses: readonly MarkStatus[]): AttendanceCounts {
 /** One player's counts over these sessions. */
 export function attendanceOf(sessions: readonly MarkedSession[], playerId: string): AttendanceCounts {
   return countMarks(sessions.flatMap(({ marks }) => marks[playerId] ?? []));
+}
+
+export interface PlayerAttendance {
+  player: Player;
+  counts: AttendanceCounts;
+}
+
+/** The active players, then the archived ones who were marked in any of these sessions. */
+export function attendanceHistory(
+  sessions: readonly MarkedSession[],
+  players: readonly Player[],
+): PlayerAttendance[] {
+  return sortBy(players, ({ active }) => !active)
+    .map((player) => ({ player, counts: attendanceOf(sessions, player.id) }))
+    .filter(({ player, counts }) => player.active || counts.marked > 0);
+}
+
+/** How a new session starts, so that only the exceptions need marking. */
+export function everyonePresent(players: readonly Player[]): Marks {
+  return Object.fromEntries(players.filter(({ active }) => active).map(({ id }) => [id, 'present']));
 }

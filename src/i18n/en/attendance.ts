@@ -1,1 +1,32 @@
-export const attendance = {} as const;
+export const attendance = {
+  title: 'Attendance',
+  new: 'New session',
+  types: { practice: 'Practice', game: 'Game', tournament: 'Tournament' },
+  allTypes: 'All',
+  status: { present: 'Present', late: 'Late', absent: 'Absent', none: 'Not marked' },
+  count: { present: '{{count}} present', late: '{{count}} late', absent: '{{count}} absent' },
+  attended: '{{attended}} of {{marked}}',
+  sessions_one: '{{count}} session',
+  sessions_other: '{{count}} sessions',
+  lists: { label: 'History by', players: 'Players', sessions: 'Sessions' },
+  empty: {
+    title: 'No sessions yet',
+    editor: 'Everyone starts present, so a practice takes one tap for each player who is late or away.',
+    ofType: 'The team has none of this type. Choose All to see the others.',
+    viewer: 'Attendance shows up here as soon as your coach takes it.',
+  },
+  noPlayers: {
+    title: 'Nobody to mark',
+    message: 'Attendance is taken for active players, so add some first.',
+  },
+  missing: { title: 'Session not found', message: 'It was deleted, or it has not reached this device yet.' },
+  form: {
+    editTitle: 'Edit session',
+    date: 'Date',
+    type: 'Session type',
+    note: 'Note (optional)',
+    delete: 'Delete session',
+    deleteTitle: 'Delete this session?',
+    deleteMessage: 'It leaves everyone’s attendance, for the whole team. This cannot be undone.',
+  },
+} as const;

@@ -16,3 +16,8 @@ export function wholeNumber(text: string): number | null {
   const digits = /^(\d+|[1-9]\d{0,2}(?:[.,\s'’]\d{3})+)(?:[.,]00?)?$/.exec(text)?.[1];
   return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
 }
+
+/** A name without the differences that retyping it makes. */
+export function nameKey(name: string): string {
+  return name.trim().normalize().toLowerCase().replace(/\s+/g, ' ').replace(/’/g, "'");
+}

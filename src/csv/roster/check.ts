@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../types/fields';
 import { MAX_JERSEY_NUMBER, playerSchema, type Fields, type Player } from '../../types/records';
+import { nameKey } from '../cells';
 import type { RosterRow } from './read';
 import { readChoice, readJersey } from './words';
 
@@ -83,10 +84,6 @@ function matchExisting(rows: readonly RosterRow[], players: Player[]): Map<Roste
     }
   }
   return matches;
-}
-
-function nameKey(name: string): string {
-  return name.trim().normalize().toLowerCase().replace(/\s+/g, ' ').replace(/’/g, "'");
 }
 
 function fieldProblem(field: keyof PlayerDetails, value: string): RowProblem {

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
 import uniq from 'lodash/uniq';
-import { v5 as uuidV5 } from 'uuid';
 import {
   MAX_LINE_SIZE,
   type Action,
@@ -9,10 +8,9 @@ import {
   type Point,
   type Stamp,
 } from '../../types/records';
+import { importedGameId } from '../ids';
 import type { NameRef, SeasonGame } from './types';
 
-// Part of every imported game's id: with another value, games already imported would import again.
-const IMPORT_NAMESPACE = '3924adbb-fbda-40ab-87db-4eaa1a4d3bed';
 const IMPORT_LOGGER = 'import';
 const ID_TAIL_DIGITS = 7;
 
@@ -29,12 +27,9 @@ export interface GameRecords {
   actions: Action[];
 }
 
-/**
- * The same on every device, so a second import finds the game. A delete is final, so a game that was
- * imported and deleted comes back under the lowest `generation` whose id is not a deleted game's.
- */
-export function importedGameId(teamId: string, { key }: SeasonGame, generation = 0): string {
-  return uuidV5(JSON.stringify([teamId, key, generation]), IMPORT_NAMESPACE);
+/** The game's start, in the device's time zone. */
+export function startOf({ start }: SeasonGame): number {
+  return parseISO(start).getTime();
 }
 
 /** One game of a season as the records of a game that was ended by hand. */
@@ -47,7 +42,7 @@ export function gameRecords(
   const nextId = childIds(gameId);
   const stamped = (id: string): Stamp => ({ id, teamId, deleted: false, updatedAt, deviceId });
   const idOf = (name: NameRef): PlayerRef => (name === null ? null : (playerIds.get(name) ?? null));
-  const startedAt = parseISO(source.start).getTime();
+  const startedAt = startOf(source);
 
   const points: Point[] = [];
   const actions: Action[] = [];

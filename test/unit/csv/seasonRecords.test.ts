@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import { validate } from 'uuid';
 import { readSeason } from '../../../src/csv/season/read';
-import { gameRecords, importedGameId } from '../../../src/csv/season/records';
+import { importedGameId } from '../../../src/csv/ids';
+import { gameRecords } from '../../../src/csv/season/records';
 import { replayGame } from '../../../src/engine/replay';
 import { actionSchema, gameSchema, pointSchema } from '../../../src/types/records';
 import { point, seasonFile, SEVEN } from './files';

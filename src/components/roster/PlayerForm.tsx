@@ -4,17 +4,11 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { takesWornNumber } from '../../engine/roster';
 import { t } from '../../i18n';
-import {
-  GENDER_MATCHES,
-  LINES,
-  playerSchema,
-  POSITIONS,
-  type Fields,
-  type Player,
-} from '../../types/records';
+import { playerSchema, type Fields, type Player } from '../../types/records';
 import type { TeamView } from '../../types/views';
 import { changesFrom } from '../../utils/changes';
 import { Box, Button, Card, FormChoice, FormText, Screen, SwitchRow, Text, useDiscardGuard } from '../ui';
+import { PLAYER_OPTIONS } from './playerOptions';
 
 const schema = playerSchema
   .pick({ name: true, position: true, line: true, genderMatch: true, active: true })
@@ -100,13 +94,13 @@ export function PlayerForm({ view, player, onSubmit, onSubmitAndStay }: PlayerFo
         control={control}
         name="position"
         label={t('roster.field.position')}
-        options={POSITIONS.map((value) => ({ value, label: t(`common.position.${value}`) }))}
+        options={PLAYER_OPTIONS.position}
       />
       <FormChoice
         control={control}
         name="line"
         label={t('roster.field.line')}
-        options={LINES.map((value) => ({ value, label: t(`common.line.${value}`) }))}
+        options={PLAYER_OPTIONS.line}
       />
       {view.team.division === 'mixed' && (
         <FormChoice
@@ -114,7 +108,7 @@ export function PlayerForm({ view, player, onSubmit, onSubmitAndStay }: PlayerFo
           name="genderMatch"
           label={t('roster.field.genderMatch')}
           hint={t('roster.form.genderMatchHint')}
-          options={GENDER_MATCHES.map((value) => ({ value, label: t(`common.genderMatch.${value}`) }))}
+          options={PLAYER_OPTIONS.genderMatch}
         />
       )}
       {player && (

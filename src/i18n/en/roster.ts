@@ -1,11 +1,11 @@
 export const roster = {
-  title: 'Roster',
   add: 'Add player',
   edit: 'Edit player',
   filter: { label: 'Players to show', active: 'Active', inactive: 'Inactive' },
-  links: { stats: 'Team stats', attendance: 'Attendance', mine: 'My stats', invite: 'Invite' },
+  links: { stats: 'Team stats', mine: 'My stats', invite: 'Invite' },
   menu: {
     title: 'Team menu',
+    details: 'Name, division and season',
     members: 'Members',
     manage: 'Roles and linked players',
     leave: 'Your role, or leave the team',

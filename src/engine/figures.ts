@@ -69,3 +69,19 @@ export function dLineConversion({ trackedBreaks, dPossessions }: TeamCounts): Ra
 export function averageHangMs({ hangMs, timedPulls }: TeamCounts): number | null {
   return share({ made: hangMs, of: timedPulls });
 }
+
+export function theirHolds({ dDecided, breaks }: PointCounts): number {
+  return dDecided - breaks;
+}
+
+export function theirBreaks({ oDecided, holds }: PointCounts): number {
+  return oDecided - holds;
+}
+
+export function theirTurnovers({ blocks, theirTurns }: TeamCounts): number {
+  return blocks + theirTurns;
+}
+
+export function playingTime(player: PointCounts, team: PointCounts): Rate {
+  return { made: pointsPlayed(player), of: pointsPlayed(team) };
+}

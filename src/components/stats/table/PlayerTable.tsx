@@ -1,0 +1,63 @@
+import { Fragment, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Basis } from '../../../engine/measures';
+import type { PlayerRow, Sort } from '../../../engine/playerRows';
+import { t } from '../../../i18n';
+import { Box, Surface, useIsWide, useTheme } from '../../ui';
+import { FigureRow, GuideRow } from './FigureRow';
+import { NameCell } from './NameCell';
+import { SortButton } from './SortButton';
+import { COLUMNS, hasGuideAbove, tableStyles } from './tableStyles';
+
+interface PlayerTableProps {
+  rows: readonly PlayerRow[];
+  basis: Basis;
+  sort: Sort;
+  onSort: (by: Sort['by']) => void;
+  onOpenPlayer: (playerId: string) => void;
+}
+
+/** The names stay put while the figures scroll sideways. */
+export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerTableProps): ReactElement {
+  const styles = tableStyles(useTheme());
+  const nameWidth = useIsWide() ? 188 : 124;
+  const sortButton = (by: Sort['by'], name: string, short: string): ReactElement => (
+    <SortButton
+      name={name}
+      short={short}
+      direction={sort.by === by ? sort.direction : null}
+      onPress={() => onSort(by)}
+    />
+  );
+
+  return (
+    <Surface variant="card" flexDirection="row">
+      <Surface variant="ruleRight" width={nameWidth}>
+        {sortButton('name', t('stats.table.player'), t('stats.table.player'))}
+        {rows.map(({ id, player }, at) => (
+          <Fragment key={id}>
+            {hasGuideAbove(at, rows.length) && <View style={styles.guide} />}
+            <NameCell player={player} onOpen={onOpenPlayer} />
+          </Fragment>
+        ))}
+      </Surface>
+      <ScrollView horizontal contentContainerStyle={styles.grow}>
+        <View role="table" aria-label={t('stats.table.label')} style={styles.grow}>
+          <Box role="row" flexDirection="row">
+            {COLUMNS.map(({ stat, name, short, width }) => (
+              <View key={stat} role="columnheader" style={width}>
+                {sortButton(stat, name, short)}
+              </View>
+            ))}
+          </Box>
+          {rows.map((row, at) => (
+            <Fragment key={row.id}>
+              {hasGuideAbove(at, rows.length) && <GuideRow />}
+              <FigureRow row={row} basis={basis} sortedBy={sort.by} />
+            </Fragment>
+          ))}
+        </View>
+      </ScrollView>
+    </Surface>
+  );
+}

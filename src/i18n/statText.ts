@@ -1,0 +1,40 @@
+import { t } from '.';
+import type { Figure, Reading, Stat } from '../engine/measures';
+import { hangText } from './playText';
+
+export function statName(stat: Stat): string {
+  return t(`stats.stat.${stat}.name`);
+}
+
+// A table prints hundreds of figures, so this is looked up once.
+const NONE = t('common.none');
+
+/** Only a perfect rate reads 100%, and only a blank one 0%. */
+function wholePercent(value: number): number {
+  return value > 0 && value < 1 ? Math.min(99, Math.max(1, Math.round(value * 100))) : value * 100;
+}
+
+export function figureText({ unit, value, rate }: Figure): string {
+  if (value === null) return NONE;
+  if (unit === 'percent') return `${wholePercent(value)}%`;
+  if (unit === 'ms') return hangText(value);
+  const digits = Math.abs(value).toFixed(rate ? 2 : 0);
+  if (unit === 'count' || Number(digits) === 0) return digits;
+  return `${value > 0 ? '+' : '−'}${digits}`;
+}
+
+/** The counts behind a rate: "16 of 17". */
+export function sampleText({ unit, rate }: Figure): string | null {
+  if (!rate || rate.of === 0) return null;
+  return unit === 'ms' ? t('stats.pulls', { count: rate.of }) : t('stats.outOf', { ...rate });
+}
+
+/** "Completion %: 94%, 16 of 17" */
+export function readingText({ stat, figure }: Reading): string {
+  return namedFigureText(statName(stat), figure);
+}
+
+export function namedFigureText(name: string, figure: Figure): string {
+  const value = [figureText(figure), sampleText(figure)].filter(Boolean).join(', ');
+  return t('stats.reading', { name, value });
+}

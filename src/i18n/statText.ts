@@ -1,5 +1,6 @@
 import { t } from '.';
-import type { Figure, Reading, Stat } from '../engine/measures';
+import type { PlayerCounts } from '../engine/counts';
+import { PLAYER_STATS, type Figure, type Reading, type Stat } from '../engine/measures';
 import { hangText } from './playText';
 
 export function statName(stat: Stat): string {
@@ -37,4 +38,14 @@ export function readingText({ stat, figure }: Reading): string {
 export function namedFigureText(name: string, figure: Figure): string {
   const value = [figureText(figure), sampleText(figure)].filter(Boolean).join(', ');
   return t('stats.reading', { name, value });
+}
+
+const HEADLINE_STATS = ['goals', 'assists', 'blocks', 'turns'] as const;
+
+/** What went into a plus-minus, without the zeros: "2 goals", "1 block". */
+export function contributions(counts: PlayerCounts): string[] {
+  return HEADLINE_STATS.flatMap((stat) => {
+    const count = PLAYER_STATS[stat](counts).value;
+    return count ? t(`stats.count.${stat}`, { count }) : [];
+  });
 }

@@ -3,8 +3,9 @@ import { playerFigure, type Basis } from '../../engine/measures';
 import { sortRows, type PlayerRow, type Sort } from '../../engine/playerRows';
 import { t } from '../../i18n';
 import { statName } from '../../i18n/statText';
-import { Box, EmptyState, SegmentedControl, Text, useIsWide } from '../ui';
+import { Box, SegmentedControl, Text, useIsWide } from '../ui';
 import { Footnote } from './Footnote';
+import { NoPlayerStats } from './NoPlayerStats';
 import { PlayerTable } from './table/PlayerTable';
 
 const BASES = (['totals', 'perPoint'] as const).map((value) => ({ value, label: t(`stats.table.${value}`) }));
@@ -25,15 +26,7 @@ export function PlayerStats({ rows, onOpenPlayer }: PlayerStatsProps): ReactElem
   const [basis, setBasis] = useState<Basis>('totals');
   const [sort, setSort] = useState<Sort>({ by: 'plusMinus', direction: 'desc' });
   const [first] = rows;
-  if (!first) {
-    return (
-      <EmptyState
-        icon="people-outline"
-        title={t('stats.table.empty.title')}
-        message={t('stats.table.empty.message')}
-      />
-    );
-  }
+  if (!first) return <NoPlayerStats />;
 
   const isByRate = sort.by !== 'name' && playerFigure(sort.by, first.counts, basis).rate !== undefined;
   return (

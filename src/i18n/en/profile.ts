@@ -1,1 +1,19 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Player',
+  edit: 'Edit player',
+  previous: 'Previous player',
+  next: 'Next player',
+  number: '#{{number}}',
+  archived: 'Archived',
+  throwsTo: 'Throws to most',
+  catchesFrom: 'Catches from most',
+  more: 'More figures',
+  noGames: {
+    title: 'No points played',
+    message: 'Trends, passing partners and games appear after their first point.',
+  },
+  missing: {
+    title: 'Player not found',
+    message: 'They are not on this team’s roster, or have not reached this device yet.',
+  },
+} as const;

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { LiveStatus } from '../../components/recap/LiveStatus';
 import { ScoreHeader } from '../../components/recap/ScoreHeader';
 import { Box, Button, EmptyState, IconButton, Notice, Screen } from '../../components/ui';
 import type { LiveGame } from '../../hooks/useGames';
@@ -9,6 +10,7 @@ import type { TeamView } from '../../types/views';
 import { GameMenu } from '../games/GameMenu';
 import { UndoEndButton } from '../tracker/UndoEndButton';
 import { RecapTabs } from './RecapTabs';
+import { ShareSheet } from './ShareSheet';
 
 interface RecapProps {
   live: LiveGame;
@@ -28,6 +30,12 @@ export function Recap({ live, view }: RecapProps): ReactElement {
   const openPlays = (pointId?: string): void =>
     navigation.navigate('Feed', { gameId, ...(pointId && { pointId }) });
 
+  // Sharing is the main action, and moves to the header while there is a game to track.
+  const share = {
+    icon: 'share-outline',
+    label: t('sharing.share'),
+    onPress: () => setSheet('share'),
+  } as const;
   const footer = (
     <Box flexDirection="row" gap="s">
       <Button kind="secondary" label={t('recap.plays')} onPress={openPlays} flex={1} />
@@ -38,20 +46,30 @@ export function Recap({ live, view }: RecapProps): ReactElement {
           flex={1.4}
         />
       )}
+      {hasPoints && !canTrack && <Button {...share} flex={1.4} />}
     </Box>
   );
-  const menuButton = isEditor && (
-    <IconButton icon="ellipsis-horizontal" label={t('games.menu.title')} onPress={() => setSheet('menu')} />
-  );
+  const actions = [
+    hasPoints && canTrack && <IconButton key="share" {...share} />,
+    isEditor && (
+      <IconButton
+        key="menu"
+        icon="ellipsis-horizontal"
+        label={t('games.menu.title')}
+        onPress={() => setSheet('menu')}
+      />
+    ),
+  ];
 
   return (
-    <Screen title={t('recap.title')} wide actions={menuButton} footer={footer}>
+    <Screen title={t('recap.title')} wide actions={actions} footer={footer}>
       <ScoreHeader summary={replay} teamName={view.team.name} />
       {isEditor && (
         <Box alignSelf="center">
           <UndoEndButton live={live} />
         </Box>
       )}
+      {status === 'live' && <LiveStatus replay={replay} holderId={live.holderId} roster={view.playersById} />}
       {reviewPointId !== null && (
         <Notice
           tone="flag"
@@ -72,6 +90,7 @@ export function Recap({ live, view }: RecapProps): ReactElement {
         />
       )}
       {sheet === 'menu' && isEditor && <GameMenu live={live} onClose={() => setSheet(null)} />}
+      {sheet === 'share' && <ShareSheet replay={replay} view={view} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

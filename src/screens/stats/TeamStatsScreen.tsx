@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui';
+import type { ScreenProps } from '../../types/navigation';
+import { TeamGate } from '../shared/gates';
+import { TeamStats } from './TeamStats';
 
-export function TeamStatsScreen(): ReactElement {
-  return <Screen title="TeamStats">{null}</Screen>;
+export function TeamStatsScreen({ route }: ScreenProps<'TeamStats'>): ReactElement {
+  return <TeamGate teamId={route.params.teamId}>{(view) => <TeamStats view={view} />}</TeamGate>;
 }

@@ -22,6 +22,7 @@ import {
   Text,
   useConfirm,
   useDiscardGuard,
+  useTapShield,
 } from '../ui';
 import { MarkRow } from './MarkRow';
 
@@ -57,6 +58,7 @@ interface SessionFormProps {
 
 export function SessionForm({ title, players, initial, onSubmit, onDelete }: SessionFormProps): ReactElement {
   const confirm = useConfirm();
+  const shieldTaps = useTapShield();
   const [opened] = useState(initial);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
@@ -66,6 +68,7 @@ export function SessionForm({ title, players, initial, onSubmit, onDelete }: Ses
 
   const handleSave = handleSubmit((values) => {
     const marks = pickBy(values.marks, (status, playerId) => status !== opened.marks[playerId]);
+    shieldTaps();
     leaveOnce(() => onSubmit(values, { ...changesFrom(opened, values), marks }));
   });
   const deleteButton = onDelete && (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { t } from '../../i18n';
-import { Box, Button, Screen, Text } from '../ui';
+import { Box, Button, Screen, Text, useConfirm } from '../ui';
 
 interface PreviewScreenProps {
   title: string;
@@ -8,6 +8,8 @@ interface PreviewScreenProps {
   summary: string | false;
   importLabel: string;
   canImport: boolean;
+  /** Starting over would lose something that the user entered. */
+  isEdited: boolean;
   scroll?: boolean;
   onImport: () => void;
   onStartOver: () => void;
@@ -19,10 +21,20 @@ export function PreviewScreen({
   summary,
   importLabel,
   canImport,
+  isEdited,
   onImport,
   onStartOver,
   ...screen
 }: PreviewScreenProps): ReactElement {
+  const confirm = useConfirm();
+  const askToStartOver = (): void =>
+    confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+      onConfirm: onStartOver,
+    });
   const footer = (
     <>
       {summary !== false && (
@@ -31,7 +43,12 @@ export function PreviewScreen({
         </Text>
       )}
       <Box flexDirection="row" gap="s">
-        <Button kind="secondary" label={t('imports.startOver')} onPress={onStartOver} flex={1} />
+        <Button
+          kind="secondary"
+          label={t('imports.startOver')}
+          onPress={isEdited ? askToStartOver : onStartOver}
+          flex={1}
+        />
         <Button label={importLabel} disabled={!canImport} onPress={onImport} flex={2} />
       </Box>
     </>

@@ -46,6 +46,7 @@ export function RosterPreview({
       summary={unfixed > 0 && t('imports.roster.skipped', { count: unfixed })}
       importLabel={t('imports.roster.add', { count: ready })}
       canImport={ready > 0}
+      isEdited={first.some(({ typed }) => !rows.includes(typed))}
       onImport={() => onImport(rows)}
       onStartOver={onStartOver}
     >

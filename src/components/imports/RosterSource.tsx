@@ -40,7 +40,7 @@ export function RosterSource({
       {error && <ReadFailure error={error} />}
       <TextField
         label={t('imports.roster.paste')}
-        placeholder={t('imports.roster.example')}
+        hint={t('imports.roster.example')}
         value={pasted}
         onChangeText={onPaste}
         multiline

@@ -59,6 +59,7 @@ export function SeasonPreview({
       summary={matches.length > 0 && summarize(matches)}
       importLabel={t('imports.games.start', { count: games.length })}
       canImport={games.length > 0}
+      isEdited={plan.hasChoices}
       onImport={() => onImport({ games, matches })}
       onStartOver={onStartOver}
     >

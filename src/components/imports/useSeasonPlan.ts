@@ -9,6 +9,8 @@ export interface SeasonPlan {
   games: readonly SeasonGame[];
   /** For the names in those games only, so a game that is left out adds nobody. */
   matches: readonly NameMatch[];
+  /** The user has matched a name by hand. */
+  hasChoices: boolean;
   addsActive: boolean;
   setAddsActive: (addsActive: boolean) => void;
   toggleGame: (game: SeasonGame) => void;
@@ -32,6 +34,7 @@ export function useSeasonPlan(
   return {
     games,
     matches: settleNames(namesIn(games), choiceOf, players),
+    hasChoices: choices.size > 0,
     addsActive,
     setAddsActive,
     toggleGame: (game) => setGames((chosen) => xor(chosen, [game])),

@@ -7,7 +7,18 @@ import { t } from '../../i18n';
 import { playerSchema, type Fields, type Player } from '../../types/records';
 import type { TeamView } from '../../types/views';
 import { changesFrom } from '../../utils/changes';
-import { Box, Button, Card, FormChoice, FormText, Screen, SwitchRow, Text, useDiscardGuard } from '../ui';
+import {
+  Box,
+  Button,
+  Card,
+  FormChoice,
+  FormText,
+  Screen,
+  SwitchRow,
+  Text,
+  useDiscardGuard,
+  useTapShield,
+} from '../ui';
 import { PLAYER_OPTIONS } from './playerOptions';
 
 const schema = playerSchema
@@ -37,6 +48,7 @@ interface PlayerFormProps {
 }
 
 export function PlayerForm({ view, player, onSubmit, onSubmitAndStay }: PlayerFormProps): ReactElement {
+  const shieldTaps = useTapShield();
   const [opened] = useState(player);
   const [lastAdded, setLastAdded] = useState<Values>();
   const changesIn = (values: Values): Partial<Values> =>
@@ -51,7 +63,10 @@ export function PlayerForm({ view, player, onSubmit, onSubmitAndStay }: PlayerFo
   const { value: isActive, onChange: onActiveChange } = useController({ control, name: 'active' }).field;
   const saveOnce = useDiscardGuard(formState.isDirty);
 
-  const handleSave = handleSubmit((values) => saveOnce(() => onSubmit(values, changesIn(values))));
+  const handleSave = handleSubmit((values) => {
+    shieldTaps();
+    saveOnce(() => onSubmit(values, changesIn(values)));
+  });
   const handleSaveAndStay = handleSubmit((values) => {
     onSubmitAndStay?.(values);
     setLastAdded(values);

@@ -9,7 +9,7 @@ export const imports = {
     intro:
       'Each player needs a name and a jersey number. Position, line and gender match are read too. You check everything before it is saved.',
     paste: 'Or paste rows from a spreadsheet',
-    example: 'Maya Okafor, 7, handler\nTheo Lindqvist, 12, cutter',
+    example: 'One player to a line, like: Maya Okafor, 7, handler',
     preview: 'Preview',
     section: { problem: 'To fix', new: 'Ready to add', onRoster: 'Already on the roster' },
     row: 'Row {{row}}',
@@ -50,7 +50,7 @@ export const imports = {
     },
     names: 'Names: {{counts}}',
     addActive: 'Add new players as active',
-    addActiveDetail: 'Otherwise they are archived, with their stats.',
+    addActiveDetail: 'Otherwise they are archived.',
     match: {
       title: 'Who is “{{name}}”?',
       player: '#{{number}} {{name}}',

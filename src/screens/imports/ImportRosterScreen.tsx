@@ -23,6 +23,7 @@ export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRos
   };
   const handleImport = (rows: readonly RosterRow[]): void =>
     saveOnce(() => {
+      shieldTaps();
       toast({ message: t('imports.roster.added', { count: importRoster(rows) }) });
       navigation.goBack();
     });

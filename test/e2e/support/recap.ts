@@ -23,14 +23,12 @@ export async function readStat(phone: Phone, stat: Stat) {
 export async function readPlayerTable(phone: Phone) {
   const table = phone.role('table', 'Player stats');
   await expect(table.or(phone.role('heading', 'No player stats'))).toBeVisible();
-  const rows = await table
-    .locator('[role=row][aria-label]')
-    .evaluateAll((elements) =>
-      elements.map((row) => ({
-        name: row.ariaLabel,
-        cells: [...row.children].map((cell) => cell.textContent),
-      })),
-    );
+  const rows = await table.locator('[role=row][aria-label]').evaluateAll((elements) =>
+    elements.map((row) => ({
+      name: row.ariaLabel,
+      cells: [...row.children].map((cell) => cell.textContent),
+    })),
+  );
   const figures = (cells: string[]) =>
     Object.fromEntries(PLAYER_COLUMNS.map((stat, at) => [stat, numberIn(cells[at])]));
   return Object.fromEntries(

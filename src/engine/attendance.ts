@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { Mark, Player, Session } from '../types/records';
+import type { Rate } from './figures';
 
 export type MarkStatus = Mark['status'];
 
@@ -14,7 +15,6 @@ export interface MarkedSession {
 /** What a user enters for a session. */
 export type SessionEntry = Pick<Session, 'date' | 'type' | 'note'> & { marks: Marks };
 
-/** The attendance rate is `attended / marked`, so joining the team late costs nothing. */
 export interface AttendanceCounts {
   /** Present or late. */
   attended: number;
@@ -28,6 +28,11 @@ export function countMarks(statuses: readonly MarkStatus[]): AttendanceCounts {
     late: statuses.filter((status) => status === 'late').length,
     marked: statuses.length,
   };
+}
+
+/** Over the sessions that have a mark, so joining the team late costs nothing. */
+export function attendanceRate({ attended, marked }: AttendanceCounts): Rate {
+  return { made: attended, of: marked };
 }
 
 /** One player's counts over these sessions. */

@@ -1,14 +1,15 @@
-import type { AttendanceCounts } from '../../engine/attendance';
+import { attendanceRate, type AttendanceCounts } from '../../engine/attendance';
+import { percent } from '../../engine/measures';
 import { t } from '../../i18n';
+import { figureText, sampleText } from '../../i18n/statText';
 
-export function countsDetails({ attended, late, marked }: AttendanceCounts): (string | false)[] {
-  if (marked === 0) return [t('attendance.status.none')];
+export function countsDetails(counts: AttendanceCounts): (string | false)[] {
   return [
-    t('attendance.attended', { attended, marked }),
-    late > 0 && t('attendance.count.late', { count: late }),
+    sampleText(percent(attendanceRate(counts))) ?? t('attendance.status.none'),
+    counts.late > 0 && t('attendance.count.late', { count: counts.late }),
   ];
 }
 
-export function rateText({ attended, marked }: AttendanceCounts): string {
-  return marked === 0 ? t('common.none') : `${Math.round((100 * attended) / marked)}%`;
+export function rateText(counts: AttendanceCounts): string {
+  return figureText(percent(attendanceRate(counts)));
 }

@@ -5,7 +5,6 @@ export const attendance = {
   allTypes: 'All',
   status: { present: 'Present', late: 'Late', absent: 'Absent', none: 'Not marked' },
   count: { present: '{{count}} present', late: '{{count}} late', absent: '{{count}} absent' },
-  attended: '{{attended}} of {{marked}}',
   sessions_one: '{{count}} session',
   sessions_other: '{{count}} sessions',
   lists: { label: 'History by', players: 'Players', sessions: 'Sessions' },

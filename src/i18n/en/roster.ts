@@ -17,8 +17,8 @@ export const roster = {
   restore: 'Restore',
   restored: 'Restored {{name}}',
   sharedNumber: 'Same number',
-  sharedNotice: 'More than one active player wears {{number}}.',
-  sharedDetail: 'The number was given out on two devices.',
+  sharedNotice: 'Number {{number}} is shared.',
+  sharedDetail: 'Two devices gave it out.',
   fix: 'Change',
   renumber: {
     title: 'Pick another number',

@@ -12,6 +12,9 @@ import type { Store } from '../store';
 // Imported records have the same ids on every device, and are stamped with a time before the import.
 // So two devices that import one file while apart end with one copy, and neither undoes an edit of it.
 
+/** How long an import may run between two chances to paint. Each also lets its upload take a turn. */
+const SLICE_MS = 100;
+
 export interface SeasonImport {
   games: readonly SeasonGame[];
   matches: readonly NameMatch[];
@@ -98,17 +101,22 @@ export async function importSeason(
   season: SeasonImport,
   { autoUpload, onProgress }: ImportRun,
 ): Promise<void> {
+  const { clock } = store.env;
   const requireStorage = (): void => {
     if (store.isSaveFailing) throw new Error('The device refuses to store the import');
   };
   requireStorage();
   const playerIds = store.edit(teamKey(teamId), (draft) => importNames(draft, season));
   await store.flush();
+  let pausedAt = -Infinity;
   for (const [done, source] of season.games.entries()) {
     requireStorage();
     onProgress(done);
     // Storage may answer without a turn of the event loop, and then nothing would paint.
-    await new Promise<void>((resolve) => store.env.clock.after(0, resolve));
+    if (clock.now() - pausedAt >= SLICE_MS) {
+      await new Promise<void>((resolve) => clock.after(0, resolve));
+      pausedAt = clock.now();
+    }
     await importGame(store, teamId, source, playerIds, autoUpload);
     await store.flush();
   }

@@ -8,7 +8,7 @@ import { Cursors } from './cursors';
 import { Draft } from './draft';
 import { emptyLedger, isTeamKey, teamKey, type Ledger, type LedgerKey } from './ledger';
 import { Shelf } from './shelf';
-import { summarize, type Summary } from './summary';
+import { isSameSummary, summarize, type Summary } from './summary';
 import { Vault } from './vault';
 import { replayOf } from './views';
 
@@ -48,7 +48,7 @@ export class Store extends Emitter {
   private readonly loading = new Map<LedgerKey, Promise<void>>();
   private readonly holds = new Set<{ key: LedgerKey }>();
   private readonly cachedStats = new Map<LedgerKey, Stats | null>();
-  private cancelTidy: Unsubscribe | null = null;
+  private isTidyDue = false;
 
   private constructor(readonly env: StoreEnv) {
     super();
@@ -171,8 +171,6 @@ export class Store extends Emitter {
 
   /** Writes the summaries that are due, and waits for storage. */
   async flush(): Promise<void> {
-    this.cancelTidy?.();
-    this.cancelTidy = null;
     for (const ledger of this.ledgers.values()) this.settle(ledger);
     await this.vault.writer.flush();
   }
@@ -190,10 +188,12 @@ export class Store extends Emitter {
     });
     if (!ledger) return this.unlist(key);
     this.ledgers.set(key, ledger);
-    if (!this.summaries.has(key)) {
-      const summary = summarize(ledger);
+    // The ledger is the truth. Its summary is rewritten if a kill left none, or if it says anything else.
+    const summary = summarize(ledger);
+    if (!isSameSummary(summary, this.summaries.get(key))) {
       this.summaries.set(key, summary);
       this.shelf.writeSummary(key, summary, statsOf(ledger));
+      this.listGames();
     }
     this.scheduleTidy();
     this.emit();
@@ -226,12 +226,13 @@ export class Store extends Emitter {
   }
 
   private scheduleTidy(): void {
-    this.cancelTidy ??= this.env.clock.after(TIDY_MS, () => this.tidy());
+    if (!this.isTidyDue) this.env.clock.after(TIDY_MS, () => this.tidy());
+    this.isTidyDue = true;
   }
 
   /** Lets go of the ledgers that nobody holds, each only once storage has all of it. */
   private tidy(): void {
-    this.cancelTidy = null;
+    this.isTidyDue = false;
     const held = new Set([...this.holds].map(({ key }) => key));
     for (const [key, ledger] of this.ledgers) {
       if (held.has(key)) continue;

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import type { GameReplay, GameSummary } from '../engine/replay';
 import { gameSchema, KINDS } from '../types/records';
@@ -30,6 +31,11 @@ export const summarySchema: z.ZodType<Summary> = z.object({
     })
     .nullable(),
 });
+
+/** Compares what is stored of two summaries. */
+export function isSameSummary(summary: Summary, other: Summary | undefined): boolean {
+  return !!other && isEqual(summarySchema.parse(summary), summarySchema.parse(other));
+}
 
 const marksIn = memoizeWeak((group: readonly Stored[]) => ({
   unsent: group.filter(({ unsent }) => unsent).length,

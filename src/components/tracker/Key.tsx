@@ -30,6 +30,7 @@ export function Key({
   flex = 1,
   onPress,
 }: KeyProps): ReactElement {
+  const wraps = title.includes(' ');
   const ink = isFilled ? 'onFill' : (tone ?? 'text');
   return (
     <Press
@@ -53,7 +54,8 @@ export function Key({
         variant={detail ? 'subheading' : 'captionStrong'}
         color={ink}
         textAlign="center"
-        numberOfLines={title.includes(' ') ? 2 : 1}
+        numberOfLines={wraps ? 2 : 1}
+        paddingHorizontal={wraps ? 's' : 'none'}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >

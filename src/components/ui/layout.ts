@@ -7,6 +7,7 @@ const column = { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.
 /** A screen's column. A list passes `content` or `wideContent` as its `contentContainerStyle`. */
 export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   untouchable: { pointerEvents: 'none' },
   column: { ...column, maxWidth: 640 },
   content: { ...column, maxWidth: 640, flexGrow: 1, paddingBottom: spacing.xl },

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Key } from '../../components/tracker/Key';
 import { LastPlay } from '../../components/tracker/LastPlay';
 import { PlayerGrid } from '../../components/tracker/PlayerGrid';
 import { PlayKeys, type Question } from '../../components/tracker/PlayKeys';
 import { PullKeys } from '../../components/tracker/PullKeys';
 import { TagChips } from '../../components/tracker/TagChips';
-import { Box } from '../../components/ui';
+import { Box, pageStyles } from '../../components/ui';
 import { TRACKER_TARGET } from '../../config/theme';
 import { ACTION_RULES } from '../../engine/legality';
 import { canLog, type PointOutcome } from '../../engine/point';
@@ -79,55 +80,58 @@ export function PointPad({
   };
 
   return (
-    <Box flex={1} padding="s" gap="xs" justifyContent="flex-end">
-      <Box flexDirection="row" gap="xs">
-        <LastPlay
-          words={last ? playText(last, outcome, players) : null}
-          hint={question ? t(`tracker.ask.${question}`) : hintFor(outcome, holderId, players)}
-          isUrgent={question !== null}
-          onPress={onFixLastPlay}
-        />
-        <Key
-          title={t('tracker.sub.short')}
-          label={t('tracker.sub.open')}
-          icon="swap-vertical"
-          flex={0}
-          onPress={onSubstitute}
-        />
-      </Box>
-      <Box height={TRACKER_TARGET} justifyContent="center">
-        {last ? (
-          <TagChips type={last.type} tags={last.tags} onToggle={handleTag} />
-        ) : (
-          <PullKeys
-            key={point.id}
-            point={point}
-            players={players}
-            isAskingPuller={question === 'puller'}
-            onStart={feedback.turnPage}
-            onStop={tracking.recordPull}
-            onAskPuller={() => handleAsk('puller')}
+    // It fits the smallest phone, and scrolls only in a window that is smaller still.
+    <ScrollView bounces={false} contentContainerStyle={pageStyles.grow}>
+      <Box flexGrow={1} padding="s" gap="xs" justifyContent="flex-end">
+        <Box flexDirection="row" gap="xs">
+          <LastPlay
+            words={last ? playText(last, outcome, players) : null}
+            hint={question ? t(`tracker.ask.${question}`) : hintFor(outcome, holderId, players)}
+            isUrgent={question !== null}
+            onPress={onFixLastPlay}
           />
-        )}
+          <Key
+            title={t('tracker.sub.short')}
+            label={t('tracker.sub.open')}
+            icon="swap-vertical"
+            flex={0}
+            onPress={onSubstitute}
+          />
+        </Box>
+        <Box height={TRACKER_TARGET} justifyContent="center">
+          {last ? (
+            <TagChips type={last.type} tags={last.tags} onToggle={handleTag} />
+          ) : (
+            <PullKeys
+              key={point.id}
+              point={point}
+              players={players}
+              isAskingPuller={question === 'puller'}
+              onStart={feedback.turnPage}
+              onStop={tracking.recordPull}
+              onAskPuller={() => handleAsk('puller')}
+            />
+          )}
+        </Box>
+        <PlayerGrid
+          outcome={outcome}
+          players={players}
+          holderId={holderId}
+          isAsking={question !== null}
+          onTap={handlePlayer}
+          onPlay={handlePlay}
+        />
+        <PlayKeys
+          canThrow={canLog('throwaway', outcome, holderId)}
+          canDrop={canLog('drop', outcome, holderId)}
+          canDefend={canLog('opp_turn', outcome, holderId)}
+          question={question}
+          onAsk={handleAsk}
+          onPlay={handlePlay}
+          onTheirCallahan={handleTheirCallahan}
+          onUndo={question ? () => step(false) : onUndo}
+        />
       </Box>
-      <PlayerGrid
-        outcome={outcome}
-        players={players}
-        holderId={holderId}
-        isAsking={question !== null}
-        onTap={handlePlayer}
-        onPlay={handlePlay}
-      />
-      <PlayKeys
-        canThrow={canLog('throwaway', outcome, holderId)}
-        canDrop={canLog('drop', outcome, holderId)}
-        canDefend={canLog('opp_turn', outcome, holderId)}
-        question={question}
-        onAsk={handleAsk}
-        onPlay={handlePlay}
-        onTheirCallahan={handleTheirCallahan}
-        onUndo={question ? () => step(false) : onUndo}
-      />
-    </Box>
+    </ScrollView>
   );
 }

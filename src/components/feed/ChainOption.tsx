@@ -22,7 +22,7 @@ export function ChainOption({ knockOns, players, value, onChange }: ChainOptionP
   return (
     <>
       {first && (
-        <Card marginTop="l">
+        <Card>
           <Row
             role="checkbox"
             leading={<Icon name={value ? 'checkbox' : 'square-outline'} size={24} color="accent" />}
@@ -34,7 +34,7 @@ export function ChainOption({ knockOns, players, value, onChange }: ChainOptionP
         </Card>
       )}
       {refused.map((knockOn) => (
-        <Notice key={knockOn.link} tone="accent" message={words('selfThrow', knockOn)} />
+        <Notice key={knockOn.link} tone="accent" marginTop="none" message={words('selfThrow', knockOn)} />
       ))}
     </>
   );

@@ -36,6 +36,7 @@ function SizedList({
     const top = topForPoint(cells, focus.pointId, height) ?? (isUnderWay ? topForEnd(cells, height) : 0);
     return { focus, isUnderWay, top };
   });
+  const [initialIndex, setInitialIndex] = useState(opened.top);
   const list = useRef<FlatList<FeedCell>>(null);
   const scrolled = useRef(0);
   const contentHeight = useRef(Infinity);
@@ -46,6 +47,12 @@ function SizedList({
       list.current?.scrollToIndex({ index, animated: false });
   });
   useEffect(() => showFocus(), [focus]);
+
+  const handleScroll = (offset: number): void => {
+    // In a browser, a list with an initial index takes offset 0 for "not scrolled yet" and stays blank.
+    if (offset === 0 && scrolled.current > 0) setInitialIndex(0);
+    scrolled.current = offset;
+  };
 
   const handleContentSize = (_: number, grown: number): void => {
     const wasAtEnd = scrolled.current + height >= contentHeight.current - FOLLOW_WITHIN;
@@ -70,13 +77,11 @@ function SizedList({
       keyExtractor={({ item }) => item.key}
       renderItem={renderCell}
       getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
-      initialScrollIndex={opened.top}
+      initialScrollIndex={initialIndex}
       initialNumToRender={12}
       maxToRenderPerBatch={8}
       windowSize={5}
-      onScroll={({ nativeEvent }) => {
-        scrolled.current = nativeEvent.contentOffset.y;
-      }}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       onContentSizeChange={handleContentSize}
       contentContainerStyle={CONTENT_STYLE}
     />

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { likelyFix } from '../../engine/repair';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
 import { Box, joinDetails, Surface, Text } from '../ui';
-import type { FeedItem } from './feedItems';
+import { looksTheSame, type FeedItem } from './feedItems';
 import { POINT_GAP } from './feedLayout';
 import { AddPlayRow, PlayRow } from './PlayRow';
 import { PointHeading } from './PointHeading';
@@ -67,8 +67,7 @@ interface FeedRowProps extends ContentProps {
   isLast: boolean;
 }
 
-/** One row at its exact height, as a slice of its point's card. */
-export function FeedRow({ height, isLast, item, players, controls }: FeedRowProps): ReactElement {
+function Slice({ height, isLast, item, players, controls }: FeedRowProps): ReactElement {
   const content = <Content item={item} players={players} controls={controls} />;
   const isFirst = item.kind === 'heading';
   const marginTop = isFirst || item.kind === 'half' ? POINT_GAP : 0;
@@ -88,3 +87,11 @@ export function FeedRow({ height, isLast, item, players, controls }: FeedRowProp
     </Surface>
   );
 }
+
+function isUnchanged({ item, ...before }: FeedRowProps, after: FeedRowProps): boolean {
+  const names = Object.keys(before) as (keyof typeof before)[];
+  return looksTheSame(item, after.item) && names.every((name) => before[name] === after[name]);
+}
+
+/** One row at its exact height, as a slice of its point's card. An edit renders only the rows that it changes. */
+export const FeedRow = memo(Slice, isUnchanged);

@@ -94,6 +94,7 @@ export function PlayFields({ play, team, lineIds, onChange }: PlayFieldsProps): 
                 label={t(`plays.tag.${tag}`)}
                 selected={play.tags.includes(tag)}
                 disabled={isTagLocked(play.type, tag)}
+                staysLegible
                 onPress={() => onChange(conformPlay({ ...play, tags: xor(play.tags, [tag]) }))}
               />
             ))}

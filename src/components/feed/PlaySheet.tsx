@@ -4,7 +4,7 @@ import type { PlayDetails } from '../../engine/legality';
 import { knockOns, type Links } from '../../engine/repair';
 import { t } from '../../i18n';
 import type { TeamView } from '../../types/views';
-import { Button, Sheet } from '../ui';
+import { Box, Button, Sheet } from '../ui';
 import { ChainOption } from './ChainOption';
 import { PlayFields } from './PlayFields';
 import { InsertButtons, SaveOrDelete } from './SheetActions';
@@ -34,25 +34,28 @@ export function PlaySheet({
   const play = edited ?? initial;
   const changes = edited ? knockOns(links, edited) : [];
   const handleSave = (): void => onSave(play, keepsChain && changes.length > 0);
-  return (
-    <Sheet
-      title={t(existing ? 'feed.play.edit' : 'feed.play.add')}
-      onClose={onClose}
-      footer={
-        existing ? (
-          <SaveOrDelete onSave={handleSave} onDelete={existing.onDelete} />
-        ) : (
-          <Button flex={1} label={t('feed.play.confirmAdd')} onPress={handleSave} />
-        )
-      }
-    >
-      <PlayFields play={play} team={team} lineIds={lineIds} onChange={setEdited} />
+
+  // What Save does to other plays is pinned with it, so that it cannot be scrolled out of sight.
+  const footer = (
+    <Box flex={1} gap="s">
       <ChainOption
         knockOns={changes}
         players={team.playersById}
         value={keepsChain}
         onChange={setKeepsChain}
       />
+      {existing ? (
+        <Box flexDirection="row" gap="s">
+          <SaveOrDelete onSave={handleSave} onDelete={existing.onDelete} />
+        </Box>
+      ) : (
+        <Button label={t('feed.play.confirmAdd')} onPress={handleSave} />
+      )}
+    </Box>
+  );
+  return (
+    <Sheet title={t(existing ? 'feed.play.edit' : 'feed.play.add')} onClose={onClose} footer={footer}>
+      <PlayFields play={play} team={team} lineIds={lineIds} onChange={setEdited} />
       {existing && changes.length === 0 && (
         <InsertButtons subject="play" disabled={!isEqual(play, initial)} onInsert={existing.onInsert} />
       )}

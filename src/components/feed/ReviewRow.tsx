@@ -30,7 +30,7 @@ export function ReviewRow({ reason, fixLabel, onFix }: ReviewRowProps): ReactEle
           backgroundColor="flag"
           borderRadius="m"
           minHeight={TARGET}
-          maxWidth="48%"
+          maxWidth="38%"
           paddingHorizontal="m"
           justifyContent="center"
         >

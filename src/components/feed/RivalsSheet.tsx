@@ -74,6 +74,7 @@ export function RivalsSheet({ replayed, players, onKeep, onClose }: RivalsSheetP
             <Text variant="label" color={at === 0 ? 'accent' : 'textSoft'}>
               {t(at === 0 ? 'feed.rivals.counted' : 'feed.rivals.setAside')}
             </Text>
+            <Button paddingHorizontal="xs" label={t('feed.rivals.keep')} onPress={() => onKeep(first.id)} />
             <Text variant="caption">{joinDetails([format(first.createdAt, 'p'), line])}</Text>
             <Surface variant="ruleAbove" flexGrow={1} paddingTop="s" gap="s">
               {plays.map((words, place) => (
@@ -82,7 +83,6 @@ export function RivalsSheet({ replayed, players, onKeep, onClose }: RivalsSheetP
                 </Text>
               ))}
             </Surface>
-            <Button paddingHorizontal="xs" label={t('feed.rivals.keep')} onPress={() => onKeep(first.id)} />
           </Surface>
         ))}
       </Box>

@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { playerName } from '../../i18n/playText';
 import { MAX_SUBS, type Substitution } from '../../types/records';
 import type { TeamView } from '../../types/views';
-import { Card, IconButton, Row } from '../ui';
+import { Card, IconButton, Notice, Row } from '../ui';
 import { PlayerChips } from './PlayerChips';
 import type { PointFieldsProps } from './pointFields';
 
@@ -27,24 +27,23 @@ export function SubFields({
   const [playing, bench] = partition(players, ({ id }) => onField.includes(id));
 
   const renderSub = (sub: Substitution, at: number): ReactElement => {
-    const words = t('feed.point.sub', {
-      entering: playerName(playersById, sub.inId),
-      leaving: playerName(playersById, sub.outId),
-    });
+    const entering = playerName(playersById, sub.inId);
+    const replaced = t('feed.point.subFor', { player: playerName(playersById, sub.outId) });
     const remove = (
       <IconButton
         icon="trash-outline"
         color="danger"
-        label={t('feed.point.removeSub', { sub: words })}
+        label={t('feed.point.removeSub', { player: entering })}
         onPress={() => onChange({ subs: subs.filter((other) => other !== sub) })}
       />
     );
-    return <Row key={at} icon="swap-vertical" title={words} trailing={remove} />;
+    return <Row key={at} icon="swap-vertical" title={entering} details={[replaced]} trailing={remove} />;
   };
 
   return (
     <>
       {subs.length > 0 && <Card marginTop="l">{subs.map(renderSub)}</Card>}
+      {playing.length === 0 && <Notice tone="accent" message={t('feed.point.noLine')} />}
       {subs.length < MAX_SUBS && (
         <PlayerChips
           label={t('feed.point.subOff')}

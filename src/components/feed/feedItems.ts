@@ -1,5 +1,5 @@
 import type { Flag } from '../../engine/legality';
-import type { PointOutcome } from '../../engine/point';
+import { isDroppedPull, type PointOutcome } from '../../engine/point';
 import type { PlayPlace } from '../../engine/repair';
 import type { GameReplay, PointReplay } from '../../engine/replay';
 import { memoizeWeak } from '../../utils/memoize';
@@ -14,7 +14,7 @@ export type FeedItem = { key: string; pointId: string } & (
   | { kind: 'half'; point: PointReplay }
 );
 
-/** Remembered, so that an edit renders only the plays of its own point again. */
+/** Remembered, so that an edit costs one point however long the game is. */
 const playItems = memoizeWeak((outcome: PointOutcome) =>
   outcome.plays.flatMap((play, at): FeedItem[] => {
     const { action, flag } = play;
@@ -47,4 +47,20 @@ export function feedItems({ points, halfAfter }: GameReplay, isEditable: boolean
     if (number === halfAfter) items.push({ ...item('half'), point });
     return items;
   });
+}
+
+function shownBy(item: FeedItem): unknown[] {
+  if (item.kind === 'play') {
+    const { outcome, play } = item.place;
+    return [play.action, play.flag, isDroppedPull(outcome, play.action)];
+  }
+  if (item.kind !== 'heading') return [item];
+  const { outcome, number, scoreUs, scoreThem, isUnfinished } = item.point;
+  return [outcome, number, scoreUs, scoreThem, isUnfinished];
+}
+
+/** Each replay makes new items, though most of them show what they did before. */
+export function looksTheSame(before: FeedItem, after: FeedItem): boolean {
+  const shown = shownBy(after);
+  return shownBy(before).every((value, at) => value === shown[at]);
 }

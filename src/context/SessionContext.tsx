@@ -1,14 +1,16 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Store } from '../store/store';
-import { Sync } from '../sync/sync';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { Store } from '../store/store';
+import type { Sync } from '../sync/sync';
 import type { User } from '../types/account';
+import { Account } from './account';
 import { useDeviceValue } from './DeviceContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
 export interface UserSession {
   user: User;
+  account: Account;
   store: Store;
   sync: Sync;
   /** The sign-in service no longer knows the user. The app works on, and syncs once they sign in again. */
@@ -22,6 +24,20 @@ export function useSession(): UserSession {
   return useRequired(SessionContext);
 }
 
+/** The queries that hold the stores. Every other one may hold something of the user who ran it. */
+const LASTING_QUERIES: readonly unknown[] = ['device', 'account'];
+
+/** Keeps what one account asked or typed, its password included, from reaching the next. */
+function useFreshCaches(userId: string | undefined): void {
+  const client = useQueryClient();
+  useEffect(() => {
+    if (!userId) return undefined;
+    client.getMutationCache().clear();
+    return () =>
+      client.removeQueries({ predicate: ({ queryKey }) => !LASTING_QUERIES.includes(queryKey[0]) });
+  }, [client, userId]);
+}
+
 /** Opens the last user's records without waiting for the network, and syncs once the service confirms the user. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement | null {
   const services = useServices();
@@ -30,38 +46,37 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const [confirmedId, setConfirmedId] = useState<string | null>();
 
   // A store outlives a sign-out, so writes that storage still refuses are not dropped with it.
-  const { data: opened } = useQuery({
-    queryKey: ['store', user?.id],
-    queryFn: user
-      ? async () => {
-          const { storage, clock, newId } = services;
-          const store = await Store.open({ userId: user.id, deviceId, storage, clock, newId });
-          return { store, sync: new Sync(store, services) };
-        }
-      : skipToken,
+  const { data: account } = useQuery({
+    queryKey: ['account', user?.id],
+    queryFn: user ? () => Account.open(services, user.id, deviceId) : skipToken,
     staleTime: Infinity,
     gcTime: Infinity,
     throwOnError: true,
   });
 
+  useFreshCaches(user?.id);
+
   useEffect(() => services.auth.watchUser((known) => setConfirmedId(known?.id ?? null)), [services]);
 
-  useEffect(() => {
-    if (!opened || !user || confirmedId !== user.id) return undefined;
-    // The profile is written at every launch, so one that fails now is made up for.
-    services.cloud.saveUser(user).catch(() => undefined);
-    return opened.sync.start();
-  }, [services, opened, user, confirmedId]);
+  useEffect(
+    () => (user && confirmedId === user.id ? account?.connect(user) : undefined),
+    [account, user, confirmedId],
+  );
 
   useEffect(
-    () => services.connectivity.watchForeground((isForeground) => isForeground || void opened?.store.flush()),
-    [services, opened],
+    () =>
+      services.connectivity.watchForeground((isForeground) => isForeground || void account?.store.flush()),
+    [services, account],
   );
 
+  if (user && !account) return null;
   const isExpired = confirmedId !== undefined && confirmedId !== user?.id;
-  const session = useMemo(
-    () => (user && opened ? { user, ...opened, isExpired } : null),
-    [user, opened, isExpired],
+  const session =
+    user && account ? { user, account, store: account.store, sync: account.sync, isExpired } : null;
+  // The key gives each account screens, history, sheets and toasts of its own.
+  return (
+    <SessionContext key={user?.id} value={session}>
+      {children}
+    </SessionContext>
   );
-  return user && !session ? null : <SessionContext value={session}>{children}</SessionContext>;
 }

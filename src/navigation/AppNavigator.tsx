@@ -4,12 +4,15 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { guardScreen } from '../components/app/CrashGuard';
 import { Overlays, useTheme } from '../components/ui';
+import { useIsSignInLink } from '../hooks/useAuth';
 import { useIsSignedIn } from '../hooks/useUser';
 import { t } from '../i18n';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
 import { EditSessionScreen } from '../screens/attendance/EditSessionScreen';
 import { NewSessionScreen } from '../screens/attendance/NewSessionScreen';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
+import { LinkWhileSignedInScreen } from '../screens/auth/LinkWhileSignedInScreen';
+import { OpenLinkScreen } from '../screens/auth/OpenLinkScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
@@ -49,6 +52,7 @@ const signedOut = (
     <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+    <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
   </>
 );
 
@@ -61,6 +65,7 @@ const signedIn = (
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="OpenLink" component={LinkWhileSignedInScreen} />
     <Stack.Screen name="Roster" component={RosterScreen} />
     <Stack.Screen name="NewPlayer" component={NewPlayerScreen} />
     <Stack.Screen name="EditPlayer" component={EditPlayerScreen} />
@@ -85,6 +90,7 @@ interface AppNavigatorProps {
 
 export function AppNavigator({ onReady }: AppNavigatorProps): ReactElement {
   const isSignedIn = useIsSignedIn();
+  const isSignInLink = useIsSignInLink();
   const { page, accent, text, border } = useTheme().colors;
   const theme = {
     ...DefaultTheme,
@@ -97,7 +103,7 @@ export function AppNavigator({ onReady }: AppNavigatorProps): ReactElement {
       <SafeAreaProvider>
         <NavigationContainer
           theme={theme}
-          linking={linksFor(isSignedIn)}
+          linking={linksFor(isSignedIn, isSignInLink)}
           documentTitle={DOCUMENT_TITLE}
           onReady={onReady}
         >

@@ -13,7 +13,7 @@ const deviceStateSchema = z.object({
   settings: settingsSchema,
   /** Who the app opens as, without asking the network. */
   lastUser: userSchema.nullable(),
-  /** Where this device last had a sign-in link sent. */
+  /** Where this device had a sign-in link sent, until the next sign-in or sign-out. */
   linkEmail: z.string().nullable(),
 });
 

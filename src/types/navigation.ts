@@ -7,14 +7,18 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** What was typed on the screen before. */
+type WithEmail = { email?: string } | undefined;
 type OfTeam = { teamId: string };
 type OfGame = { gameId: string };
 
 export type Routes = {
   SignIn: undefined;
-  CreateAccount: undefined;
-  ResetPassword: undefined;
-  SignInLink: undefined;
+  CreateAccount: WithEmail;
+  ResetPassword: WithEmail;
+  SignInLink: WithEmail;
+  /** Where a sign-in link leads, whether or not someone is signed in. */
+  OpenLink: { url?: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewTeam: undefined;

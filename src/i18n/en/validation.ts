@@ -11,4 +11,5 @@ export const validation = {
   passwordRequired: 'Enter your password.',
   passwordShort: 'Use 6 characters or more.',
   linkInvalid: 'Paste the whole link from the e-mail.',
+  teamNameDiffers: 'Type the name exactly as shown, capitals included.',
 } as const;

@@ -1,31 +1,26 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { Button, FormText, Notice, Screen } from '../../components/ui';
+import { SignInForm } from '../../components/auth/SignInForm';
+import { WelcomeLayout } from '../../components/auth/WelcomeLayout';
+import { Notice } from '../../components/ui';
+import { useWasAccountDeleted } from '../../hooks/useAccount';
 import { useSignIn } from '../../hooks/useAuth';
+import { useSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
+import type { ScreenProps } from '../../types/navigation';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '', password: '' } });
+  const wasDeleted = useWasAccountDeleted();
+  const { theme } = useSettings();
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('auth.signIn')}
-          busy={signIn.isPending}
-          onPress={handleSubmit((values) => signIn.mutate(values))}
-        />
-      }
-    >
-      <FormText
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoCapitalize="none"
+    <WelcomeLayout isDark={theme === 'dark'}>
+      {wasDeleted && signIn.isIdle && <Notice tone="accent" message={t('account.delete.done')} />}
+      <SignInForm
+        busy={signIn.isPending}
+        error={signIn.error}
+        onSubmit={signIn.mutate}
+        onOtherWay={(way, email) => navigation.navigate(way, email ? { email } : undefined)}
       />
-      <FormText control={control} name="password" label={t('auth.password')} secureTextEntry />
-      {signIn.error && <Notice tone="danger" message={signIn.error.message} />}
-    </Screen>
+    </WelcomeLayout>
   );
 }

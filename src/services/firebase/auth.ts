@@ -14,6 +14,7 @@ import {
   type User as FirebaseUser,
   type UserCredential,
 } from 'firebase/auth';
+import attempt from 'lodash/attempt';
 import { Platform } from 'react-native';
 import type { User } from '../../types/account';
 import { MAX_NAME_LENGTH } from '../../types/fields';
@@ -54,12 +55,14 @@ export function createAuthService(auth: Auth): AuthService {
     signIn: (email, password) => signInWithEmailAndPassword(auth, email, password).then(signedIn, rethrow),
     createAccount: async (email, password, displayName) => {
       const { user } = await createUserWithEmailAndPassword(auth, email, password).catch(rethrow);
-      await updateProfile(user, { displayName }).catch(rethrow);
-      return toUser(user);
+      // The account exists by now, so after a failure here a second try would find its address taken.
+      await updateProfile(user, { displayName }).catch(() => undefined);
+      return { ...toUser(user), displayName };
     },
     sendPasswordReset: (email) => sendPasswordResetEmail(auth, email).catch(rethrow),
     sendSignInLink: (email) => sendSignInLinkToEmail(auth, email, linkSettings(auth)).catch(rethrow),
-    isSignInLink: (link) => isSignInWithEmailLink(auth, link),
+    // The SDK throws on a broken escape, as in a link that was cut short.
+    isSignInLink: (link) => attempt(isSignInWithEmailLink, auth, link) === true,
     signInWithLink: (email, link) => signInWithEmailLink(auth, email, link).then(signedIn, rethrow),
     signOut: () => signOut(auth).catch(rethrow),
   };

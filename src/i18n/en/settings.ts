@@ -7,7 +7,8 @@ export const settings = {
   hapticsHint: 'Feel each play as you log it',
   gameTo: 'Default game to',
   autoUpload: 'Auto-upload',
-  autoUploadOn: 'New games upload as you track them',
-  autoUploadOff: 'New games stay here until you upload them',
+  autoUploadOn: 'Games upload as you track',
+  autoUploadOff: 'You upload each new game',
   account: 'Account',
+  version: 'Brickmark {{version}}',
 } as const;

@@ -24,8 +24,8 @@ export const feed = {
     pull: 'Pull: {{details}}',
   },
   flag: {
-    theyHadDisc: 'They had the disc, so a turnover is missing before this.',
-    weHadDisc: 'We had the disc, so a turnover is missing before this.',
+    theyHadDisc: 'They had the disc, so a turnover is missing.',
+    weHadDisc: 'We had the disc, so a turnover is missing.',
     afterScore: 'The point was already over, so this does not count.',
   },
   fix: {

@@ -6,7 +6,7 @@ export interface Login {
   email: string;
 }
 
-export const DEMO_PASSWORD = 'layout-d';
+export const DEMO_PASSWORD = 'huck-it-deep';
 
 export const DEMO_LOGINS: Login[] = [
   { role: 'owner', displayName: 'Robin Achebe', email: 'owner@brickmark.test' },

@@ -111,7 +111,7 @@ export async function simulate(seed: number, world: World) {
   );
   for (const device of devices) await device.launch();
   const team = foundTeam(dice.pick(devices));
-  await world.pass(3000);
+  while (devices.some(({ store }) => store.games.length === 0)) await world.pass(250);
 
   for (let step = 0; step < STEPS; step += 1) {
     const device = dice.pick(devices);

@@ -81,7 +81,6 @@ export function logPlay(draft: Draft, type: ActionType, playerId: PlayerRef = nu
   if (rule.hasReceiver && playerId !== null && playerId === holderId) return;
   const actorId = rule.actor === 'defender' ? playerId : (holderId ?? null);
   createAction(draft, outcome.point, outcome.nextSeq, { type, actorId, receiverId: playerId, tags });
-  draft.note({ pickup: undefined });
   if (rule.scores) applyPendingCap(draft, outcome.point.id);
 }
 
@@ -147,9 +146,8 @@ function undoPlay(draft: Draft, outcome: PointOutcome, last: Action): void {
   const first = isTheirCallahan(last) && previous?.type === 'throwaway' ? previous : last;
   draft.remove('actions', last);
   draft.remove('actions', first);
-  if (ACTION_RULES[first.type].actor === 'thrower' && !isDroppedPull(outcome, first)) {
-    notePickup(draft, first.actorId);
-  }
+  const hadThrower = ACTION_RULES[first.type].actor === 'thrower' && !isDroppedPull(outcome, first);
+  if (hadThrower && liveGameOf(draft.ledger)?.holderId !== first.actorId) notePickup(draft, first.actorId);
 }
 
 /** Takes back the latest step, across a point's end and the game's. Returns the point if that was its start. */

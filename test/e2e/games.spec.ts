@@ -3,7 +3,9 @@ import { seedTeam } from '../../dev/demo/seed';
 import { pointsTo, TeamBuilder } from '../support/builders';
 import { expect, seed, test } from './support/fixtures';
 
-test('a game is scheduled under the last tournament, and the list groups by day and filters by team', async ({ launch }) => {
+test('a game is scheduled under the last tournament, and the list groups by day and filters by team', async ({
+  launch,
+}) => {
   const team = new TeamBuilder();
   team.game(pointsTo(15, 9), { tournament: 'Lakeshore Open' });
   const { owner } = await seed(team);

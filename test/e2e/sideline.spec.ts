@@ -1,7 +1,15 @@
 import { pointsTo, TeamBuilder } from '../support/builders';
 import { expect, test } from './support/fixtures';
 import { readRecap } from './support/recap';
-import { expectHeader, expectLastPlay, expectLine, goal, openTracker, player, toggleLine } from './support/tracker';
+import {
+  expectHeader,
+  expectLastPlay,
+  expectLine,
+  goal,
+  openTracker,
+  player,
+  toggleLine,
+} from './support/tracker';
 
 test('lines: the last line of the side, the shortcuts, workloads and a late arrival', async ({ launch }) => {
   const team = new TeamBuilder();
@@ -33,8 +41,15 @@ test('lines: the last line of the side, the shortcuts, workloads and a late arri
   await expectLastPlay(phone, 'Block by Zed');
 });
 
-test('mixed: rule A sets the ratio, Fill keeps to it, and a line off it may still start', async ({ launch }) => {
-  const { phone } = await openTracker(launch, ['O goal:A>B'], { ratioRule: 'A' }, new TeamBuilder({ division: 'mixed' }));
+test('mixed: rule A sets the ratio, Fill keeps to it, and a line off it may still start', async ({
+  launch,
+}) => {
+  const { phone } = await openTracker(
+    launch,
+    ['O goal:A>B'],
+    { ratioRule: 'A' },
+    new TeamBuilder({ division: 'mixed' }),
+  );
   await expect(phone.button('3 FMP : 4 MMP')).toBeVisible();
   await phone.tap('Fill');
   await expect(phone.text('FMP 3 of 3 · MMP 4 of 4')).toBeVisible();
@@ -47,7 +62,12 @@ test('mixed: rule A sets the ratio, Fill keeps to it, and a line off it may stil
 });
 
 test('mixed: under rule B the ratio is picked each point', async ({ launch }) => {
-  const { phone } = await openTracker(launch, ['O goal:A>B'], { ratioRule: 'B' }, new TeamBuilder({ division: 'mixed' }));
+  const { phone } = await openTracker(
+    launch,
+    ['O goal:A>B'],
+    { ratioRule: 'B' },
+    new TeamBuilder({ division: 'mixed' }),
+  );
   await phone.tap('4 FMP : 3 MMP', 'D line');
   await expect(phone.text('FMP 3 of 3 · MMP 4 of 4')).toBeVisible();
   await phone.tap('Start point', 'They scored');
@@ -65,7 +85,11 @@ test('a dropped pull, then a substitute who scores: both players get the point',
   await expect(phone.dialog).toBeHidden();
   expect(await phone.button(player('N')).boundingBox()).toEqual(place);
   await phone.tap(player('B'), goal('N'));
-  expect((await readRecap(phone)).players).toMatchObject({ Ana: { drops: 1 }, Cleo: { pointsPlayed: 1 }, Noah: { pointsPlayed: 1, goals: 1 } });
+  expect((await readRecap(phone)).players).toMatchObject({
+    Ana: { drops: 1 },
+    Cleo: { pointsPlayed: 1 },
+    Noah: { pointsPlayed: 1, goals: 1 },
+  });
 });
 
 test('two taps correct the last play’s receiver, also after a goal', async ({ launch }) => {
@@ -78,8 +102,12 @@ test('two taps correct the last play’s receiver, also after a goal', async ({ 
   await expectLastPlay(phone, 'Goal: Dan to Eve');
 });
 
-test('we pulled first, so we receive after our eighth goal, unless half-time is moved', async ({ launch }) => {
-  const { phone } = await openTracker(launch, [...Array(7).fill('D callahan:A'), 'D turn A>B'], { startOffense: false });
+test('we pulled first, so we receive after our eighth goal, unless half-time is moved', async ({
+  launch,
+}) => {
+  const { phone } = await openTracker(launch, [...Array(7).fill('D callahan:A'), 'D turn A>B'], {
+    startOffense: false,
+  });
   await phone.tap(goal('C'));
   await expect(phone.text('Half-time')).toBeVisible();
   await expectHeader(phone, '8–0, Point 9, Offense');
@@ -88,7 +116,9 @@ test('we pulled first, so we receive after our eighth goal, unless half-time is 
   await expectHeader(phone, '8–0, Point 9, Defense');
 });
 
-test('the game menu changes the rules and the details, resumes the game and deletes it', async ({ launch }) => {
+test('the game menu changes the rules and the details, resumes the game and deletes it', async ({
+  launch,
+}) => {
   const { phone } = await openTracker(launch, pointsTo(3, 2));
   await phone.tap('Game menu', 'Lower Game to');
   await expect(phone.role('group', 'Game to')).toContainText('14');
@@ -108,6 +138,9 @@ test('the game menu changes the rules and the details, resumes the game and dele
   expect(await readRecap(phone)).toMatchObject({ status: 'final', scoreUs: 4, scoreThem: 2 });
 
   await phone.tap('Game menu', 'Delete game');
-  await phone.role('dialog', 'Delete the game against Sawmill?').getByRole('button', { name: 'Delete game' }).click();
+  await phone
+    .role('dialog', 'Delete the game against Sawmill?')
+    .getByRole('button', { name: 'Delete game' })
+    .click();
   await expect(phone.role('heading', 'No games yet')).toBeVisible();
 });

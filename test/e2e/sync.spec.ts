@@ -4,7 +4,9 @@ import { Phone } from './support/phone';
 import { readRecap } from './support/recap';
 import { expectLastPlay, goal, openTracker, player } from './support/tracker';
 
-test('check 9: a game ended in airplane mode is local, then failed, then synced with no tap', async ({ launch }) => {
+test('check 9: a game ended in airplane mode is local, then failed, then synced with no tap', async ({
+  launch,
+}) => {
   const { phone, editor } = await openTracker(launch, ['O A>B'], { gameTo: 1 });
   await phone.page.clock.install();
   await phone.setOffline(true);
@@ -40,7 +42,9 @@ test('check 10: a play reaches the account’s other device, which can take over
   await expect(phone.role('heading', 'Tracked on another device')).toBeVisible();
 });
 
-test('check 11: a viewer follows a game live, with no way to track or edit by tap or link', async ({ launch }) => {
+test('check 11: a viewer follows a game live, with no way to track or edit by tap or link', async ({
+  launch,
+}) => {
   const { phone, viewer, game, team } = await openTracker(launch, ['O A>B']);
   const fan = await launch(viewer);
   await fan.tab('Games');

@@ -2,7 +2,16 @@ import { pointsTo, TeamBuilder } from '../support/builders';
 import { cloudPoints } from './support/cloud';
 import { expect, test } from './support/fixtures';
 import { readRecap } from './support/recap';
-import { block, expectHeader, expectLastPlay, expectLine, goal, openTracker, player, toggleLine } from './support/tracker';
+import {
+  block,
+  expectHeader,
+  expectLastPlay,
+  expectLine,
+  goal,
+  openTracker,
+  player,
+  toggleLine,
+} from './support/tracker';
 
 test('check 3: a pass and a goal credit the completion, the assist and the goal', async ({ launch }) => {
   const { phone } = await openTracker(launch, [], { gameTo: 1 });
@@ -25,12 +34,15 @@ test('check 3: a pass and a goal credit the completion, the assist and the goal'
   });
 });
 
-test('checks 4 and 5: a throwaway puts us on defense, and a Callahan is a block and a goal', async ({ launch }) => {
+test('checks 4 and 5: a throwaway puts us on defense, and a Callahan is a block and a goal', async ({
+  launch,
+}) => {
   const { phone } = await openTracker(launch, ['O']);
   await expect(phone.button('They scored')).toBeDisabled();
   await phone.tap(player('A'), 'Throwaway');
   await expectHeader(phone, '0–0, Point 1, Defense');
-  for (const name of [player('A'), player('B'), 'Throwaway', 'Drop', 'Stall']) await expect(phone.button(name)).toBeDisabled();
+  for (const name of [player('A'), player('B'), 'Throwaway', 'Drop', 'Stall'])
+    await expect(phone.button(name)).toBeDisabled();
   await expect(phone.button(block('D'))).toBeEnabled();
 
   await phone.tap('Callahan', player('D'));
@@ -39,7 +51,10 @@ test('checks 4 and 5: a throwaway puts us on defense, and a Callahan is a block 
   await expect(phone.role('checkbox', 'Callahan')).toBeDisabled();
   await phone.tap('End game');
   await phone.tapInDialog('End game');
-  expect(await readRecap(phone)).toMatchObject({ tags: { callahan: 1 }, players: { Dan: { blocks: 1, goals: 1, assists: 0 } } });
+  expect(await readRecap(phone)).toMatchObject({
+    tags: { callahan: 1 },
+    players: { Dan: { blocks: 1, goals: 1, assists: 0 } },
+  });
 });
 
 test('check 8: the pull timer stores its hang time, and the puller', async ({ launch }) => {
@@ -51,7 +66,9 @@ test('check 8: the pull timer stores its hang time, and the puller', async ({ la
   await expect(phone.role('timer')).toHaveText('4.0 s');
   await phone.tap('Caught');
   await expect(phone.button('Pull')).toContainText('4.0 s · Caught');
-  await expect.poll(() => cloudPoints(game)).toMatchObject([{ pullHangMs: 4000, pullOutcome: 'caught', pullerId: team.idOf('E') }]);
+  await expect
+    .poll(() => cloudPoints(game))
+    .toMatchObject([{ pullHangMs: 4000, pullOutcome: 'caught', pullerId: team.idOf('E') }]);
 });
 
 test('both timers are right after 40 s away, and a pull past 15 s stores no time', async ({ launch }) => {
@@ -68,7 +85,9 @@ test('both timers are right after 40 s away, and a pull past 15 s stores no time
   await expect.poll(() => cloudPoints(game)).toMatchObject([{ pullHangMs: null, pullOutcome: 'brick' }]);
 });
 
-test('killed mid-point with no signal, it reopens with the same score, line, possession and holder', async ({ launch }) => {
+test('killed mid-point with no signal, it reopens with the same score, line, possession and holder', async ({
+  launch,
+}) => {
   const { phone } = await openTracker(launch, [...pointsTo(2, 1), 'D(ABCDEHI)']);
   await phone.blockBackend();
   await phone.tap(block('H'), player('I'));
@@ -87,7 +106,9 @@ test('a double tap on Goal scores once and presses nothing behind it', async ({ 
   await expectLine(phone, 'HIJKLMN');
 });
 
-test('Undo walks back across the game’s end and a point’s, and takes their Callahan back whole', async ({ launch }) => {
+test('Undo walks back across the game’s end and a point’s, and takes their Callahan back whole', async ({
+  launch,
+}) => {
   const { phone } = await openTracker(launch, ['D concede', 'O A>B'], { gameTo: 2, halfAtScore: null });
   await phone.tap(goal('C'), 'D line', 'Start point', 'They turned it', player('H'), 'Their Callahan');
   await expect(phone.role('heading', 'Recap')).toBeVisible();
@@ -102,16 +123,27 @@ test('Undo walks back across the game’s end and a point’s, and takes their C
   await expectLastPlay(phone, 'Ana to Ben');
 });
 
-test('the buttons are 64 pt, fit 375×667 under a status bar, and never move, even with long names', async ({ launch }) => {
-  const team = new TeamBuilder({ name: 'W'.repeat(40) }, [...'ABCDEFG'].map((initial) => initial.padEnd(40, 'w')));
+test('the buttons are 64 pt, fit 375×667 under a status bar, and never move, even with long names', async ({
+  launch,
+}) => {
+  const team = new TeamBuilder(
+    { name: 'W'.repeat(40) },
+    [...'ABCDEFG'].map((initial) => initial.padEnd(40, 'w')),
+  );
   const { phone } = await openTracker(launch, ['D'], {}, team);
   await phone.page.setViewportSize({ width: 375, height: 647 });
   const places = () =>
-    phone.button(/^(\d|Unknown|Goal|Block|Throwaway|Drop|Stall|The|Callahan|Undo)/).evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().toJSON()));
+    phone
+      .button(/^(\d|Unknown|Goal|Block|Throwaway|Drop|Stall|The|Callahan|Undo)/)
+      .evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().toJSON()));
 
   const first = await places();
   expect(first).toHaveLength(24);
-  expect(first.filter(({ width, height, right, bottom }) => width < 64 || height < 64 || right > 375 || bottom > 647)).toEqual([]);
+  expect(
+    first.filter(
+      ({ width, height, right, bottom }) => width < 64 || height < 64 || right > 375 || bottom > 647,
+    ),
+  ).toEqual([]);
   for (const name of ['Pull', /^Block, 1/, /^2 /, /^3 /, 'Drop', /^4 /]) {
     await phone.tap(name);
     expect(await places()).toEqual(first);

@@ -14,13 +14,29 @@ expoExport([...PLATFORMS.flatMap((platform) => ['-p', platform]), '--source-maps
 
 for (const platform of PLATFORMS) {
   const folder = path.join(ROOT, OUTPUT, '_expo/static/js', platform);
-  const files = readdirSync(folder).map((name) => ({ isMap: name.endsWith('.map'), bytes: readFileSync(path.join(folder, name)) }));
-  const sources = files.filter(({ isMap }) => isMap).flatMap(({ bytes }) => JSON.parse(bytes.toString()).sources);
+  const files = readdirSync(folder).map((name) => ({
+    isMap: name.endsWith('.map'),
+    bytes: readFileSync(path.join(folder, name)),
+  }));
+  const sources = files
+    .filter(({ isMap }) => isMap)
+    .flatMap(({ bytes }) => JSON.parse(bytes.toString()).sources);
   const ours = sources.filter((source) => !source.includes('node_modules'));
   const bundle = Buffer.concat(files.filter(({ isMap }) => !isMap).map(({ bytes }) => bytes));
 
-  assert(ours.some((source) => source.endsWith('src/engine/replay.ts')), `${platform} lacks the app`);
-  assert.deepEqual(ours.filter((source) => /^\/?(dev|test)\//.test(source.replace(ROOT, ''))), []);
-  assert(!bundle.includes(DEMO_PROJECT_ID) && !bundle.includes(DEMO_PASSWORD), `${platform} holds demo settings`);
-  console.log(`${platform}: ${(bundle.length / 1e6).toFixed(1)} MB from ${ours.length} of our files, none from dev/ or test/`);
+  assert(
+    ours.some((source) => source.endsWith('src/engine/replay.ts')),
+    `${platform} lacks the app`,
+  );
+  assert.deepEqual(
+    ours.filter((source) => /^\/?(dev|test)\//.test(source.replace(ROOT, ''))),
+    [],
+  );
+  assert(
+    !bundle.includes(DEMO_PROJECT_ID) && !bundle.includes(DEMO_PASSWORD),
+    `${platform} holds demo settings`,
+  );
+  console.log(
+    `${platform}: ${(bundle.length / 1e6).toFixed(1)} MB from ${ours.length} of our files, none from dev/ or test/`,
+  );
 }

@@ -15,10 +15,19 @@ function totalsOf({ score, points }: SeasonGame) {
   const plays = points.flatMap((point) => point.plays);
   const won = points.filter((point) => ['goal', 'callahan'].includes(point.plays.at(-1)?.type));
   const lineOf = (name) => {
-    const count = (part, ...types) => plays.filter((play) => play[part] === name && types.includes(play.type)).length;
+    const count = (part, ...types) =>
+      plays.filter((play) => play[part] === name && types.includes(play.type)).length;
     const goals = count('receiver', 'goal') + count('actor', 'callahan');
-    const [assists, blocks, completions] = [count('actor', 'goal'), count('actor', 'block', 'callahan'), count('actor', 'pass', 'goal')];
-    const [throwaways, stalls, drops] = [count('actor', 'throwaway'), count('actor', 'stall'), count('receiver', 'drop')];
+    const [assists, blocks, completions] = [
+      count('actor', 'goal'),
+      count('actor', 'block', 'callahan'),
+      count('actor', 'pass', 'goal'),
+    ];
+    const [throwaways, stalls, drops] = [
+      count('actor', 'throwaway'),
+      count('actor', 'stall'),
+      count('receiver', 'drop'),
+    ];
     return {
       ...{ goals, assists, blocks, completions, throwaways, stalls, drops },
       attempts: completions + throwaways + stalls,
@@ -44,7 +53,9 @@ for (const opponent of opponents) {
     const totals = totalsOf(game);
     const { scoreUs, scoreThem, holds, breaks } = totals;
 
-    test(`${opponent}, ${game.start}: ${scoreUs}–${scoreThem}, ${holds} holds, ${breaks} breaks`, async ({ launch }) => {
+    test(`${opponent}, ${game.start}: ${scoreUs}–${scoreThem}, ${holds} holds, ${breaks} breaks`, async ({
+      launch,
+    }) => {
       test.setTimeout(600_000);
       const { owner } = await seed(new TeamBuilder({}, season.names));
       const phone = await launch(owner);
@@ -54,7 +65,9 @@ for (const opponent of opponents) {
       await phone.choose(game.points[0].startedOnOffense ? 'They pull' : 'We pull');
       await phone.tap('Start game');
 
-      const statistician = new Statistician(phone, (name) => (name ? `${season.names.indexOf(name) + 1} ${name}` : 'Unknown'));
+      const statistician = new Statistician(phone, (name) =>
+        name ? `${season.names.indexOf(name) + 1} ${name}` : 'Unknown',
+      );
       for (const point of game.points) await statistician.playPoint(point);
       if (Math.max(scoreUs, scoreThem) < GAME_TO) {
         await phone.tap('End game');
@@ -63,7 +76,11 @@ for (const opponent of opponents) {
 
       const recap = await readRecap(phone);
       expect(recap).toMatchObject(totals);
-      expect(Object.keys(recap.players).filter((name) => name !== 'Unknown').sort()).toEqual(Object.keys(totals.players).sort());
+      expect(
+        Object.keys(recap.players)
+          .filter((name) => name !== 'Unknown')
+          .sort(),
+      ).toEqual(Object.keys(totals.players).sort());
       appendFileSync(tapLog, `${statistician.taps}\n`);
     });
   }

@@ -16,7 +16,9 @@ export class Statistician {
   async playPoint(point: SeasonPoint) {
     const named = point.plays.flatMap(({ actor, receiver }) => [actor, receiver]);
     if (point.players.length !== 7 || named.some((name) => name !== null && !point.players.includes(name))) {
-      throw new Error('The tracker takes points of seven players who make every play. Import this game instead.');
+      throw new Error(
+        'The tracker takes points of seven players who make every play. Import this game instead.',
+      );
     }
     await this.callLine(point);
     let isHeld = false;

@@ -25,7 +25,8 @@ async function connect(email, losesAnswer) {
   connectEmulators(clients, HOST, APP_PORT);
   await signInWithEmailAndPassword(clients.auth, email, DEMO_PASSWORD);
   const cloud = createCloudService(clients.firestore);
-  const write = (writes) => cloud.write(writes).then(() => (losesAnswer() ? new Promise(() => undefined) : undefined));
+  const write = (writes) =>
+    cloud.write(writes).then(() => (losesAnswer() ? new Promise(() => undefined) : undefined));
   let isOnline = true;
   return {
     cloud: { ...cloud, write, reconnect: async () => undefined },

@@ -54,13 +54,16 @@ export interface Sort {
   direction: Direction;
 }
 
+export type SortedRow = Pick<Ranked<PlayerRow>, 'item' | 'isSmallSample'>;
+
 /** The player table's order. The unknown player stays last. */
-export function sortRows(rows: readonly PlayerRow[], { by, direction }: Sort, basis: Basis): PlayerRow[] {
+export function sortRows(rows: readonly PlayerRow[], { by, direction }: Sort, basis: Basis): SortedRow[] {
   const [named, unnamed] = partition(rows, isNamed);
+  const unranked = (item: PlayerRow): SortedRow => ({ item, isSmallSample: false });
   const sign = direction === 'asc' ? 1 : -1;
   const sorted =
     by === 'name'
-      ? named.sort((a, b) => sign * a.player.name.localeCompare(b.player.name))
-      : rank(named, ({ counts }) => playerFigure(by, counts, basis), direction).map(({ item }) => item);
-  return [...sorted, ...unnamed];
+      ? named.sort((a, b) => sign * a.player.name.localeCompare(b.player.name)).map(unranked)
+      : rank(named, ({ counts }) => playerFigure(by, counts, basis), direction);
+  return [...sorted, ...unnamed.map(unranked)];
 }

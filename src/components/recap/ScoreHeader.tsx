@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
+import type { ColorName } from '../../config/theme';
 import type { GameSummary } from '../../engine/replay';
 import { t } from '../../i18n';
 import { formatDay } from '../../utils/dates';
@@ -19,6 +21,17 @@ function TeamName({ name, side }: { name: string; side: 'left' | 'right' }): Rea
       maxFontSizeMultiplier={1.2}
     >
       {name}
+    </Text>
+  );
+}
+
+// A browser's capture draws proportional figures, so tabular ones would leave gaps in the shared picture.
+const PROPORTIONAL: TextStyle = { fontVariant: ['proportional-nums'] };
+
+function Numeral({ text, color }: { text: number | string; color: ColorName }): ReactElement {
+  return (
+    <Text variant="score" color={color} allowFontScaling={false} style={PROPORTIONAL}>
+      {text}
     </Text>
   );
 }
@@ -45,15 +58,11 @@ export function ScoreHeader({ summary, teamName }: ScoreHeaderProps): ReactEleme
         gap="m"
       >
         <TeamName name={teamName} side="left" />
-        <Text variant="score" color="textSoft" allowFontScaling={false} testID="recap-score">
-          <Text variant="score" color="accent">
-            {scoreUs}
-          </Text>
-          –
-          <Text variant="score" color="them">
-            {scoreThem}
-          </Text>
-        </Text>
+        <Box flexDirection="row" gap="xs" testID="recap-score">
+          <Numeral color="accent" text={scoreUs} />
+          <Numeral color="outline" text="–" />
+          <Numeral color="them" text={scoreThem} />
+        </Box>
         <TeamName name={game.opponent} side="right" />
       </Box>
       <Box testID="recap-status">

@@ -23,31 +23,33 @@ interface GroupsProps {
 function Groups({ label, groups, nameOf }: GroupsProps): ReactElement {
   return (
     <Section label={label}>
-      <Card>
-        {groups.map(({ item, figure, isSmallSample }) => (
-          <Box
-            key={item.join()}
-            accessible
-            testID="group"
-            flexDirection="row"
-            alignItems="center"
-            gap="m"
-            paddingHorizontal="l"
-            paddingVertical="s"
-          >
-            <Box flex={1}>
-              <Text>
-                {item
-                  .map(nameOf)
-                  .sort((a, b) => a.localeCompare(b))
-                  .join(', ')}
-              </Text>
-              {isSmallSample && <Text variant="caption">{t('stats.smallSample')}</Text>}
+      <Box role="list" aria-label={label}>
+        <Card>
+          {groups.map(({ item, figure, isSmallSample }) => (
+            <Box
+              key={item.join()}
+              accessible
+              role="listitem"
+              flexDirection="row"
+              alignItems="center"
+              gap="m"
+              paddingHorizontal="l"
+              paddingVertical="s"
+            >
+              <Box flex={1}>
+                <Text>
+                  {item
+                    .map(nameOf)
+                    .sort((a, b) => a.localeCompare(b))
+                    .join(', ')}
+                </Text>
+                {isSmallSample && <Text variant="caption">{t('stats.smallSample')}</Text>}
+              </Box>
+              <TrailingFigure figure={figure} />
             </Box>
-            <TrailingFigure figure={figure} />
-          </Box>
-        ))}
-      </Card>
+          ))}
+        </Card>
+      </Box>
     </Section>
   );
 }

@@ -18,7 +18,11 @@ export function FilterChip<T>({ kind, value, options, onChange }: Filter<T>): Re
       <Chip
         label={chosen?.label ?? (kind === 'season' ? all.label : name)}
         icon="chevron-down"
-        selected={chosen !== undefined}
+        selected={kind !== 'season' && chosen !== undefined}
+        flexShrink={1}
+        minWidth={76}
+        paddingLeft="m"
+        paddingRight="xs"
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -4,5 +4,5 @@ import { readings, TEAM_STATS } from '../../engine/measures';
 import { StatTiles } from './StatTiles';
 
 export function KeyFigures({ team }: { team: TeamCounts }): ReactElement {
-  return <StatTiles readings={readings(TEAM_STATS, ['holds', 'breaks', 'turns', 'completionRate'], team)} />;
+  return <StatTiles readings={readings(TEAM_STATS, ['holds', 'breaks', 'completionRate', 'turns'], team)} />;
 }

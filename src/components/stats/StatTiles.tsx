@@ -40,7 +40,7 @@ export function StatTiles({ readings, perRow = 4 }: StatTilesProps): ReactElemen
   return (
     <Card>
       {rows.map((row, at) => (
-        <Box key={at} flexDirection="row">
+        <Box key={at} flexDirection="row" paddingHorizontal="xs">
           {row.map((reading) => (
             <StatTile key={reading.stat} {...reading} />
           ))}

@@ -108,7 +108,7 @@ export const stats = {
   outOf: '{{made}} of {{of}}',
   pulls_one: '{{count}} pull',
   pulls_other: '{{count}} pulls',
-  smallSamples: 'Rates from only a few tries come last, the most tried first.',
+  smallSamples: 'A rate from a small sample is ranked last.',
   tags: 'Tags',
   us: 'Us',
   them: 'Them',

@@ -21,15 +21,15 @@ export function ShareSheet({ replay, view, onClose }: ShareSheetProps): ReactEle
   const subject = t('sharing.gameFile', { date: toCalendarDate(startedAt), team: view.team.name, opponent });
   const picture = useRef<View>(null);
   const { mutate, isPending, isError } = useSharePicture(subject, picture);
+  const footer = (
+    <Box flex={1} gap="s">
+      {isError && <Notice tone="danger" message={t('sharing.failed')} marginTop="none" />}
+      <Button icon="image-outline" label={t('sharing.picture')} busy={isPending} onPress={mutate} />
+      <CsvButtons source={{ subject, games: [replay], stats: gameStats(replay), roster: view.playersById }} />
+    </Box>
+  );
   return (
-    <Sheet title={t('sharing.title')} onClose={onClose}>
-      <Box gap="s" marginBottom="l">
-        <CsvButtons
-          source={{ subject, games: [replay], stats: gameStats(replay), roster: view.playersById }}
-        />
-        <Button icon="image-outline" label={t('sharing.picture')} busy={isPending} onPress={mutate} />
-        {isError && <Notice tone="danger" message={t('sharing.failed')} marginTop="none" />}
-      </Box>
+    <Sheet title={t('sharing.title')} onClose={onClose} footer={footer}>
       <RecapPicture ref={picture} replay={replay} view={view} />
     </Sheet>
   );

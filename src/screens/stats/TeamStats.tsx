@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FilterChip } from '../../components/stats/FilterChip';
 import { RecordHeader } from '../../components/stats/RecordHeader';
-import { Box, Button, ChipGroup, EmptyState, IconButton, Screen, Sheet, Text } from '../../components/ui';
+import { Box, Button, EmptyState, IconButton, Screen, Sheet, Text } from '../../components/ui';
 import { Tabs } from '../../components/ui/Tabs';
 import { recordOf } from '../../engine/gameFilter';
 import { useNarrowedGames, useSeasonGames } from '../../hooks/useFilters';
@@ -53,12 +53,17 @@ export function TeamStats({ view }: { view: TeamView }): ReactElement {
         <IconButton icon="share-outline" label={t('sharing.export')} onPress={() => setExporting(true)} />
       }
     >
-      <Box paddingTop="m" alignSelf="center" maxWidth="100%">
-        <ChipGroup label={t('stats.filter.label')}>
-          <FilterChip {...season.filter} />
-          {tournament.filter.options.length > 0 && <FilterChip {...tournament.filter} />}
-          <FilterChip {...opponent.filter} />
-        </ChipGroup>
+      <Box
+        role="group"
+        aria-label={t('stats.filter.label')}
+        flexDirection="row"
+        justifyContent="center"
+        gap="s"
+        paddingTop="m"
+      >
+        <FilterChip {...season.filter} />
+        {tournament.filter.options.length > 0 && <FilterChip {...tournament.filter} />}
+        <FilterChip {...opponent.filter} />
       </Box>
       <RecordHeader record={recordOf(games)} />
       <Tabs label={t('stats.title')} options={STATS_TABS} value={tab} onChange={setTab} />

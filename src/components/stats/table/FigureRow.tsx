@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { playerFigure, type Basis, type PlayerStat } from '../../../engine/measures';
-import type { PlayerRow } from '../../../engine/playerRows';
+import { playerFigure, type Basis } from '../../../engine/measures';
+import type { PlayerRow, Sort } from '../../../engine/playerRows';
 import { t } from '../../../i18n';
 import { figureText } from '../../../i18n/statText';
 import { useTheme } from '../../ui';
@@ -11,10 +11,11 @@ import { COLUMNS, MAX_FONT_SCALE, tableStyles } from './tableStyles';
 interface FigureRowProps {
   row: PlayerRow;
   basis: Basis;
-  sortedBy: PlayerStat | 'name';
+  /** The column that is set in bold. */
+  stressed: Sort['by'] | null;
 }
 
-export function FigureRow({ row: { player, counts }, basis, sortedBy }: FigureRowProps): ReactElement {
+export function FigureRow({ row: { player, counts }, basis, stressed }: FigureRowProps): ReactElement {
   const styles = tableStyles(useTheme());
   return (
     <View role="row" aria-label={player?.name ?? t('common.unknownPlayer')} style={styles.row}>
@@ -33,7 +34,7 @@ export function FigureRow({ row: { player, counts }, basis, sortedBy }: FigureRo
             style={[
               styles[value ? figureColor(figure) : 'nothing'],
               width,
-              stat === sortedBy && styles.sorted,
+              stat === stressed && styles.sorted,
             ]}
           >
             {text}

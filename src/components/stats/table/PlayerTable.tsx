@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Basis } from '../../../engine/measures';
-import type { PlayerRow, Sort } from '../../../engine/playerRows';
+import type { Sort, SortedRow } from '../../../engine/playerRows';
 import { t } from '../../../i18n';
 import { Box, Surface, useIsWide, useTheme } from '../../ui';
 import { FigureRow, GuideRow } from './FigureRow';
@@ -10,7 +10,7 @@ import { SortButton } from './SortButton';
 import { COLUMNS, hasGuideAbove, tableStyles } from './tableStyles';
 
 interface PlayerTableProps {
-  rows: readonly PlayerRow[];
+  rows: readonly SortedRow[];
   basis: Basis;
   sort: Sort;
   onSort: (by: Sort['by']) => void;
@@ -34,7 +34,7 @@ export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerT
     <Surface variant="card" flexDirection="row">
       <Surface variant="ruleRight" width={nameWidth}>
         {sortButton('name', t('stats.table.player'), t('stats.table.player'))}
-        {rows.map(({ id, player }, at) => (
+        {rows.map(({ item: { id, player } }, at) => (
           <Fragment key={id}>
             {hasGuideAbove(at, rows.length) && <View style={styles.guide} />}
             <NameCell player={player} onOpen={onOpenPlayer} />
@@ -50,10 +50,10 @@ export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerT
               </View>
             ))}
           </Box>
-          {rows.map((row, at) => (
+          {rows.map(({ item: row, isSmallSample }, at) => (
             <Fragment key={row.id}>
               {hasGuideAbove(at, rows.length) && <GuideRow />}
-              <FigureRow row={row} basis={basis} sortedBy={sort.by} />
+              <FigureRow row={row} basis={basis} stressed={isSmallSample ? null : sort.by} />
             </Fragment>
           ))}
         </View>

@@ -31,11 +31,11 @@ function ourPossession(dice: Dice, line: readonly Player[]): PlayDetails[] {
   let holder = dice.pick(line, (player) => (isHandler(player) ? 6 : 1));
   for (;;) {
     const isHuck = dice.chance(0.07);
-    const isForGoal = dice.chance(isHuck ? 0.45 : 0.018 * plays.length);
+    const isForGoal = dice.chance(isHuck ? 0.45 : 0.011 * plays.length);
     const others = line.filter((player) => player !== holder);
     const receiver = dice.pick(others, (player) => (isHandler(player) === (isHuck || isForGoal) ? 1 : 2.5));
     const miss =
-      dice.chance(isHuck ? 0.35 : 0.05) &&
+      dice.chance(isHuck ? 0.35 : 0.04) &&
       dice.pick(
         ['throwaway', 'drop', 'stall'] as const,
         (type) => ({ throwaway: 14, drop: 5, stall: 1 })[type],

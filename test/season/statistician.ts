@@ -11,6 +11,8 @@ export class Statistician {
   constructor(
     private readonly phone: Phone,
     private readonly labelOf: (name: string | null) => string,
+    private readonly press = (name: string) =>
+      phone.button(name).or(phone.role('checkbox', name)).last().click(),
   ) {}
 
   async playPoint(point: SeasonPoint) {
@@ -25,8 +27,7 @@ export class Statistician {
     for (const [at, play] of point.plays.entries()) {
       if (play.type === 'opp_goal' && play.tags.includes('callahan')) continue;
       const isThrow = ['pass', 'goal', 'throwaway', 'drop', 'stall'].includes(play.type);
-      const isDroppedPull = at === 0 && play.type === 'drop' && play.actor === null;
-      if (isThrow && !isHeld && !isDroppedPull) await this.tap(this.labelOf(play.actor));
+      if (isThrow && !isHeld) await this.tap(this.labelOf(play.actor));
       await this.tap(...this.buttonsFor(play, point.plays[at + 1]));
       isHeld = play.type === 'pass';
     }
@@ -34,7 +35,7 @@ export class Statistician {
 
   private async tap(...names: string[]) {
     this.taps += names.length;
-    await this.phone.tap(...names);
+    for (const name of names) await this.press(name);
   }
 
   private async callLine({ players, startedOnOffense }: SeasonPoint) {
@@ -50,9 +51,7 @@ export class Statistician {
       await this.tap('Clear');
       toggles = line;
     }
-    for (const label of toggles) await this.phone.role('checkbox', label).click();
-    this.taps += toggles.length;
-    await this.tap('Start point');
+    await this.tap(...toggles, 'Start point');
   }
 
   private buttonsFor({ type, actor, receiver }: SeasonPlay, next?: SeasonPlay) {
@@ -60,7 +59,7 @@ export class Statistician {
     return {
       pass: [this.labelOf(receiver)],
       goal: [`Goal, ${this.labelOf(receiver)}`],
-      drop: [/^Drop/, this.labelOf(receiver)],
+      drop: ['Drop', this.labelOf(receiver)],
       throwaway: [isTheirCallahan ? 'Their Callahan' : 'Throwaway'],
       stall: ['Stall'],
       block: [`Block, ${this.labelOf(actor)}`],

@@ -54,6 +54,21 @@ test('a swipe archives, Undo restores, and a taken number is asked for again', a
   await expect(playerRows(phone)).toHaveText([/^2Ben/, /^9Zed/]);
 });
 
+test('an archived player leaves the line picker and keeps their history', async ({ launch }) => {
+  const team = new TeamBuilder();
+  const game = team.game(['O A>B goal:B>C']);
+  const phone = await launch((await seed(team)).owner);
+  await phone.tap('Riverside, Owner', '3 Cleo', 'Edit player');
+  await phone.role('switch', 'Active').click();
+  await phone.tap('Save');
+  await expect(phone.text(/· Archived$/)).toBeVisible();
+  await expect(phone.button('Goals: 1')).toBeVisible();
+
+  await phone.open(`/games/${game.id}/track`);
+  await expect(phone.role('checkbox', '2 Ben')).toBeVisible();
+  await expect(phone.role('checkbox', '3 Cleo')).toBeHidden();
+});
+
 test('a number given out on two devices is flagged, and an edit keeps the other’s change', async ({
   launch,
 }) => {

@@ -1,5 +1,7 @@
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import { nameOrder } from '../utils/nameOrder';
 import { resultOf, type GameResult, type GameSummary } from './replay';
 
 export type GameField = 'tournament' | 'opponent';
@@ -10,7 +12,7 @@ const fold = (name: string | null): string | undefined => name?.toLowerCase();
 /** The tournaments or the opponents of these games, from A to Z. */
 export function namesIn(games: readonly GameSummary[], field: GameField): string[] {
   const names = games.flatMap(({ game }) => game[field] ?? []);
-  return uniqBy(names, fold).sort((a, b) => a.localeCompare(b));
+  return sortBy(uniqBy(names, fold), nameOrder);
 }
 
 export interface Narrowed {

@@ -3,6 +3,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { Player, PlayerRef } from '../types/records';
 import type { PlayersById } from '../types/views';
+import { nameOrder } from '../utils/nameOrder';
 import type { PlayerCounts, Stats } from './counts';
 import { plusMinus } from './figures';
 import { PLAYER_STATS, playerFigure, type Basis, type PlayerStat } from './measures';
@@ -60,10 +61,9 @@ export type SortedRow = Pick<Ranked<PlayerRow>, 'item' | 'isSmallSample'>;
 export function sortRows(rows: readonly PlayerRow[], { by, direction }: Sort, basis: Basis): SortedRow[] {
   const [named, unnamed] = partition(rows, isNamed);
   const unranked = (item: PlayerRow): SortedRow => ({ item, isSmallSample: false });
-  const sign = direction === 'asc' ? 1 : -1;
   const sorted =
     by === 'name'
-      ? named.sort((a, b) => sign * a.player.name.localeCompare(b.player.name)).map(unranked)
+      ? orderBy(named, ({ player }) => nameOrder(player.name), direction).map(unranked)
       : rank(named, ({ counts }) => playerFigure(by, counts, basis), direction);
   return [...sorted, ...unnamed.map(unranked)];
 }

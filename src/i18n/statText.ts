@@ -1,13 +1,11 @@
+import memoize from 'lodash/memoize';
 import { t } from '.';
 import type { PlayerCounts } from '../engine/counts';
 import { PLAYER_STATS, type Figure, type Reading, type Stat } from '../engine/measures';
 import { hangText } from './playText';
 
-export function statName(stat: Stat): string {
-  return t(`stats.stat.${stat}.name`);
-}
-
-// A table prints hundreds of figures, so this is looked up once.
+// A screen prints hundreds of figures, so these are looked up once.
+export const statName = memoize((stat: Stat): string => t(`stats.stat.${stat}.name`));
 const NONE = t('common.none');
 
 /** Only a perfect rate reads 100%, and only a blank one 0%. */

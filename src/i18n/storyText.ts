@@ -2,11 +2,15 @@ import { t } from '.';
 import type { Run, Story, TurnSource } from '../engine/story';
 import { scoreText } from './playText';
 
+function timesText(count: number): string {
+  return count === 2 ? t('recap.story.twice') : t('recap.story.times', { count });
+}
+
 function breaksText({ ourBreaks, theirBreaks }: Story): string {
   const who = ourBreaks > 0 ? (theirBreaks > 0 ? 'both' : 'ours') : theirBreaks > 0 ? 'theirs' : 'none';
   return t(`recap.story.breaks.${who}`, {
-    ours: t('recap.story.times', { count: ourBreaks }),
-    theirs: t('recap.story.times', { count: theirBreaks }),
+    ours: timesText(ourBreaks),
+    theirs: timesText(theirBreaks),
   });
 }
 

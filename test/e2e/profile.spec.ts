@@ -63,10 +63,19 @@ test('swipes and arrows move along the active roster, and a viewer cannot edit',
     await expect(phone.role('heading', name)).toBeVisible();
   }
   await expect(phone.button('Assists: 1')).toBeVisible();
-  await expect(phone.dialog).toHaveCount(0);
+
+  // Hovering waits for the page to settle after the last swipe.
+  await phone.button(/^Attendance: /).hover();
+  const { x, y, width } = await phone.button(/^Attendance: /).boundingBox();
+  await phone.page.mouse.move(x + width - 2, y + 4);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + 2, y + 4, { steps: 10 });
+  await phone.page.mouse.up();
+  await expect(phone.role('heading', 'Dan')).toBeVisible();
 
   await phone.tap('Next player', 'Next player', 'Previous player');
-  await expect(phone.role('heading', 'Dan')).toBeVisible();
+  await expect(phone.role('heading', 'Eve')).toBeVisible();
+  await expect(phone.dialog).toHaveCount(0);
   await phone.tap('Back');
   await expect(phone.role('heading', 'Teams')).toBeVisible();
 });

@@ -39,7 +39,7 @@ test('team stats add up the games of a season, a tournament or an opponent', asy
   await expect(phone.role('list', 'Best lines')).toHaveText(
     /^Ana, Ben, Cleo, Dan, Eve, Finn, Gia71%5 of 7.*HugoSmall sample100%1 of 1$/,
   );
-  await expect(phone.button('Ana: 71%, 12 of 17 · 8 O · 4 D')).toBeVisible();
+  await expect(phone.button('Ana: 71%, 12 of 17 · O: 8 · D: 4')).toBeVisible();
 
   await phone.tab('Players');
   await filter('Tournament', 'Regionals');

@@ -6,7 +6,7 @@ import type { Figure } from '../../engine/measures';
 import { t } from '../../i18n';
 import { figureText, namedFigureText } from '../../i18n/statText';
 import type { Game } from '../../types/records';
-import { useTheme } from '../ui';
+import { Box, Text, useTheme } from '../ui';
 import { Chart } from './Chart';
 import { ChartLabel } from './ChartLabel';
 import { rectangle, scale } from './scale';
@@ -78,6 +78,15 @@ interface GameBarsProps {
 }
 
 export function GameBars({ name, bars, onOpenGame }: GameBarsProps): ReactElement {
+  if (bars.every(({ figure }) => !figure.value)) {
+    return (
+      <Box minHeight={HEIGHT} justifyContent="center" paddingHorizontal="xl">
+        <Text variant="caption" textAlign="center">
+          {t('stats.trend.nothing')}
+        </Text>
+      </Box>
+    );
+  }
   const values = bars.map(({ game, figure }) => namedFigureText(game.opponent, figure)).join('; ');
   const handleTap = (x: number, width: number): void => {
     const bar = bars[Math.floor((x / width) * bars.length)];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import type { Player } from '../../types/records';
+import { playerDetails } from '../roster/playerDetails';
 import { Avatar, Box, IconButton, joinDetails, Text } from '../ui';
 
 export interface Neighbours {
@@ -14,12 +15,10 @@ interface ProfileHeaderProps extends Neighbours {
 }
 
 export function ProfileHeader({ player, isMixed, onPrevious, onNext }: ProfileHeaderProps): ReactElement {
-  const { name, number, position, line, genderMatch, active } = player;
+  const { name, number, active } = player;
   const details = joinDetails([
     t('profile.number', { number }),
-    t(`common.position.${position}`),
-    line !== 'none' && t(`common.line.${line}`),
-    isMixed && genderMatch !== 'none' && t(`common.genderMatch.${genderMatch}`),
+    ...playerDetails(player, isMixed),
     !active && t('profile.archived'),
   ]);
   return (

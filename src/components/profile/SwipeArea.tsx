@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { swallowDragClick } from '../ui/swallowDragClick';
 import type { Neighbours } from './ProfileHeader';
 
 const STARTS_AT = 16;
@@ -17,7 +18,10 @@ interface SwipeAreaProps extends Neighbours {
 /** Turns a sideways swipe into the previous or next page, and leaves vertical drags to the scroll view. */
 export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps): ReactElement {
   const offset = useSharedValue(0);
-  const turn = (distance: number): void => (distance > 0 ? onPrevious : onNext)?.();
+  const turn = (distance: number): void => {
+    swallowDragClick();
+    if (Math.abs(distance) >= TURNS_AT) (distance > 0 ? onPrevious : onNext)?.();
+  };
   const pan = Gesture.Pan()
     .activeOffsetX([-STARTS_AT, STARTS_AT])
     .failOffsetY([-STARTS_AT, STARTS_AT])
@@ -28,7 +32,7 @@ export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps): Rea
     .onEnd(({ translationX }, isComplete) => {
       'worklet';
       offset.set(withTiming(0, SETTLE));
-      if (isComplete && Math.abs(translationX) >= TURNS_AT) scheduleOnRN(turn, translationX);
+      if (isComplete) scheduleOnRN(turn, translationX);
     });
   const style = useAnimatedStyle(() => ({ flexGrow: 1, transform: [{ translateX: offset.get() }] }));
   return (

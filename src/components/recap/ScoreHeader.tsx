@@ -5,21 +5,17 @@ import type { GameSummary } from '../../engine/replay';
 import { t } from '../../i18n';
 import { formatDay } from '../../utils/dates';
 import { StatusBadge } from '../games/StatusBadge';
-import { Box, joinDetails, Text } from '../ui';
+import { Box, joinDetails, Text, useIsWide } from '../ui';
 
-/** A longer word would be broken across lines beside a score of four digits. */
-const LONGEST_LARGE_WORD = 10;
-
-function TeamName({ name, side }: { name: string; side: 'left' | 'right' }): ReactElement {
+/** Beside a score of four digits a phone has room for three short lines. */
+function fitsBesideScore(name: string): boolean {
   const words = name.split(/\s+/);
-  const isLong = words.length > 3 || words.some((word) => word.length > LONGEST_LARGE_WORD);
+  return words.length <= 3 && words.every((word) => word.length <= 9);
+}
+
+function TeamName({ name, align }: { name: string; align: 'left' | 'right' }): ReactElement {
   return (
-    <Text
-      variant={isLong ? 'captionStrong' : 'strong'}
-      flex={1}
-      textAlign={side === 'left' ? 'right' : 'left'}
-      maxFontSizeMultiplier={1.2}
-    >
+    <Text variant="strong" flex={1} minWidth={0} textAlign={align} maxFontSizeMultiplier={1.2}>
       {name}
     </Text>
   );
@@ -43,6 +39,14 @@ interface ScoreHeaderProps {
 
 export function ScoreHeader({ summary, teamName }: ScoreHeaderProps): ReactElement {
   const { game, status, scoreUs, scoreThem } = summary;
+  const isInOneRow = useIsWide() || [teamName, game.opponent].every(fitsBesideScore);
+  const score = (
+    <Box flexDirection="row" alignSelf="center" gap="xs" testID="recap-score">
+      <Numeral color="accent" text={scoreUs} />
+      <Numeral color="outline" text="–" />
+      <Numeral color="them" text={scoreThem} />
+    </Box>
+  );
   return (
     <Box alignItems="center" paddingVertical="m">
       <Text variant="caption" textAlign="center">
@@ -52,18 +56,14 @@ export function ScoreHeader({ summary, teamName }: ScoreHeaderProps): ReactEleme
         accessible
         role="group"
         aria-label={t('recap.score', { team: teamName, scoreUs, opponent: game.opponent, scoreThem })}
-        flexDirection="row"
-        alignItems="center"
         alignSelf="stretch"
-        gap="m"
       >
-        <TeamName name={teamName} side="left" />
-        <Box flexDirection="row" gap="xs" testID="recap-score">
-          <Numeral color="accent" text={scoreUs} />
-          <Numeral color="outline" text="–" />
-          <Numeral color="them" text={scoreThem} />
+        {!isInOneRow && score}
+        <Box flexDirection="row" alignItems="center" gap="m" marginBottom={isInOneRow ? 'none' : 's'}>
+          <TeamName name={teamName} align="right" />
+          {isInOneRow ? score : <Text variant="caption">{t('recap.versus')}</Text>}
+          <TeamName name={game.opponent} align="left" />
         </Box>
-        <TeamName name={game.opponent} side="right" />
       </Box>
       <Box testID="recap-status">
         <StatusBadge status={status} />

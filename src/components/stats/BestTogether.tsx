@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
 import { bestGroups, pairsOf, type GroupStat } from '../../engine/combinations';
 import type { Stats } from '../../engine/counts';
@@ -5,6 +6,7 @@ import type { Ranked } from '../../engine/ranking';
 import { t } from '../../i18n';
 import { playerName, shortName } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
+import { nameOrder } from '../../utils/nameOrder';
 import { Box, Card, Section, SegmentedControl, Text } from '../ui';
 import { TrailingFigure } from './FigureListRow';
 import { Footnote } from './Footnote';
@@ -37,12 +39,7 @@ function Groups({ label, groups, nameOf }: GroupsProps): ReactElement {
               paddingVertical="s"
             >
               <Box flex={1}>
-                <Text>
-                  {item
-                    .map(nameOf)
-                    .sort((a, b) => a.localeCompare(b))
-                    .join(', ')}
-                </Text>
+                <Text>{sortBy(item.map(nameOf), nameOrder).join(', ')}</Text>
                 {isSmallSample && <Text variant="caption">{t('stats.smallSample')}</Text>}
               </Box>
               <TrailingFigure figure={figure} />

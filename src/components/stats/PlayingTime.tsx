@@ -39,10 +39,12 @@ function TimeRow({ row: { player, counts }, team, onOpen }: TimeRowProps): React
           <Text flex={1} numberOfLines={2}>
             {player.name}
           </Text>
-          <Text variant="small" color="accent">
+          <Text variant="small" color="accent" flexShrink={0}>
             {onOffense}
           </Text>
-          <Text variant="small">{onDefense}</Text>
+          <Text variant="small" flexShrink={0}>
+            {onDefense}
+          </Text>
         </Box>
         <Meter
           parts={[

@@ -1,6 +1,7 @@
 export const recap = {
   title: 'Recap',
   score: '{{team}} {{scoreUs}}, {{opponent}} {{scoreThem}}',
+  versus: 'vs',
   tabs: { summary: 'Summary', team: 'Team', players: 'Players' },
   plays: 'Plays',
   track: 'Track game',
@@ -34,8 +35,8 @@ export const recap = {
   },
   topPerformers: 'Top performers',
   story: {
-    title: 'How it went',
     times_one: 'once',
+    twice: 'twice',
     times_other: '{{count}} times',
     breaks: {
       both: 'We broke {{ours}} and were broken {{theirs}}.',

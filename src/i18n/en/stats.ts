@@ -141,6 +141,7 @@ export const stats = {
   },
   trend: {
     title: '{{name}} by game',
+    nothing: 'Nothing to chart: it is zero or blank in each of these games.',
     choose: 'Stat to chart',
     alt: '{{name}} by game: {{values}}',
   },
@@ -170,8 +171,8 @@ export const stats = {
     pairs: 'Best pairs',
     lines: 'Best lines',
     none: 'No such point has been won with a line on record.',
-    oPoints: '{{points}} O',
-    dPoints: '{{points}} D',
+    oPoints: 'O: {{points}}',
+    dPoints: 'D: {{points}}',
   },
   table: {
     label: 'Player stats',

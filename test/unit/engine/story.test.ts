@@ -8,7 +8,7 @@ const storyFor = (points: Parameters<TeamBuilder['game']>[0]) => storyOf(team.re
 
 test('the paper game’s story', () => {
   expect(storyText(storyOf(team.replay(paperGame(team))))).toBe(
-    'We broke 2 times and were broken once. We scored 3 in a row, from 0–0 to 3–0. ' +
+    'We broke twice and were broken once. We scored 3 in a row, from 0–0 to 3–0. ' +
       'Of our 4 turnovers, 2 were throwaways, one of them on a huck.',
   );
 });
@@ -18,7 +18,7 @@ test('a run of theirs spans a point that nobody scored', () => {
   expect(
     storyText(storyFor(['O goal:A>B', 'D concede', broken, { plays: 'O A>B', cutShort: true }, broken])),
   ).toBe(
-    'We were broken 2 times and never broke back. They scored 3 in a row, from 1–0 to 1–3. Our 2 turnovers were drops.',
+    'We were broken twice and never broke back. They scored 3 in a row, from 1–0 to 1–3. Our 2 turnovers were drops.',
   );
 });
 

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import type { Player, Point } from '../types/records';
-import { fitsRatio, type Ratio } from './mixed';
-import type { GameReplay } from './replay';
+import { fitsRatio, majorityAfter, type Ratio } from './mixed';
+import { POINT_START, replayPoint, type PointOutcome } from './point';
+import { receivesPull, type GameReplay } from './replay';
 
 /** What is decided before a point starts. */
 export type LineCall = Pick<Point, 'lineup' | 'startedOnOffense' | 'majority'>;
@@ -29,6 +30,18 @@ export function lastLine({ points }: GameReplay, onOffense: boolean): string[] {
     ({ outcome }) => outcome.point.startedOnOffense === onOffense && outcome.onField.length > 0,
   );
   return last?.outcome.onField ?? [];
+}
+
+/** The next point's call: what the user has changed of it, and the rest as the game suggests. */
+export function nextCall(
+  replay: GameReplay,
+  players: readonly Player[],
+  changes: Partial<LineCall>,
+): LineCall {
+  const startedOnOffense = changes.startedOnOffense ?? receivesPull(replay);
+  const picked = changes.lineup ?? lastLine(replay, startedOnOffense);
+  const lineup = players.filter(({ id, active }) => active && picked.includes(id)).map(({ id }) => id);
+  return { startedOnOffense, lineup, majority: changes.majority ?? majorityAfter(replay) };
 }
 
 export function isValidLine(lineup: readonly string[], size: number): boolean {
@@ -59,4 +72,21 @@ export function fillLine(
       line.push(player);
   }
   return line;
+}
+
+/** How a point will stand when it starts with this call. It is never stored. */
+export function previewPoint({ game }: GameReplay, call: LineCall): PointOutcome {
+  const { id: gameId, teamId, deleted, updatedAt, deviceId } = game;
+  return replayPoint({
+    id: 'next',
+    gameId,
+    teamId,
+    deleted,
+    updatedAt,
+    deviceId,
+    index: 0,
+    createdAt: 0,
+    ...POINT_START,
+    ...call,
+  });
 }

@@ -79,6 +79,16 @@ const outcomes = memoizeWeak((point: Point) =>
   memoizeWeak((actions: readonly Action[]) => playOut(point, actions)),
 );
 
+/** What every point begins with. */
+export const POINT_START = {
+  subs: [],
+  pullerId: null,
+  pullHangMs: null,
+  pullOutcome: 'none',
+  scoreOnly: null,
+  cutShort: false,
+} satisfies Partial<Point>;
+
 const NO_ACTIONS: readonly Action[] = [];
 
 /** Points replay independently and are remembered, so a tap costs one point however long the game is. */

@@ -112,7 +112,8 @@ export function receivesPull({ game, points, halfAfter }: GameReplay, after = po
   const previous = points[after - 1]?.outcome;
   if (!previous) return game.startOffense;
   if (after === halfAfter) return !points[0]?.outcome.point.startedOnOffense;
-  return previous.result === 'open' ? previous.point.startedOnOffense : previous.result === 'them';
+  // While nobody has scored, whoever has the disc is likeliest to.
+  return (previous.result === 'open' ? previous.possession : previous.result) === 'them';
 }
 
 /** The `index` for a point that follows the first `after` points; by default, the next one. */

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import memoize from 'lodash/memoize';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -15,5 +16,9 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-/** The app has one language, so text is a plain call that works outside components too. */
-export const t = i18n.t;
+const translate = i18n.t as (key: string, values?: object) => string;
+const fixedText = memoize(translate);
+
+/** The app has one language, so text is a plain call that works outside components, and fixed text is looked up once. */
+export const t = ((key: string, values?: object) =>
+  values ? translate(key, values) : fixedText(key)) as typeof i18n.t;

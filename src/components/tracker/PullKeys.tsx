@@ -30,15 +30,16 @@ export function PullKeys({
   onStop,
   onAskPuller,
 }: PullKeysProps): ReactElement {
-  const [startedAt, setStartedAt] = useState<number | null>(null);
+  const [timer, setTimer] = useState<{ pointId: string; startedAt: number } | null>(null);
+  const startedAt = timer?.pointId === point.id ? timer.startedAt : null;
   const { pullOutcome, pullHangMs, pullerId } = point;
 
   const handleStart = (): void => {
-    setStartedAt(Date.now());
+    setTimer({ pointId: point.id, startedAt: Date.now() });
     onStart();
   };
   const handleStop = (outcome: Point['pullOutcome'], since: number): void => {
-    setStartedAt(null);
+    setTimer(null);
     onStop({ pullOutcome: outcome, pullHangMs: hangSince(since) });
   };
 

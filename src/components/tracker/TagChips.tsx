@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ACTION_RULES, isTagLocked } from '../../engine/legality';
 import { t } from '../../i18n';
 import { TAGS, type ActionType, type Tag } from '../../types/records';
@@ -11,7 +11,7 @@ interface TagChipProps {
   onToggle: (tag: Tag) => void;
 }
 
-function TagChip({ tag, selected, disabled, onToggle }: TagChipProps): ReactElement {
+const TagChip = memo(function TagChip({ tag, selected, disabled, onToggle }: TagChipProps): ReactElement {
   return (
     <Chip
       role="checkbox"
@@ -26,7 +26,7 @@ function TagChip({ tag, selected, disabled, onToggle }: TagChipProps): ReactElem
       maxFontScale={1.1}
     />
   );
-}
+});
 
 interface TagChipsProps {
   type: ActionType;

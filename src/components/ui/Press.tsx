@@ -1,8 +1,7 @@
-import { composeRestyleFunctions, useRestyle } from '@shopify/restyle';
+import { useRestyle } from '@shopify/restyle';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
-import type { Theme } from '../../config/theme';
-import { surfaceFunctions, useTheme, type SurfaceProps } from './restyle';
+import { surfaceStyler, useTheme, type SurfaceProps } from './restyle';
 
 export type PressRole = 'button' | 'link' | 'tab' | 'radio' | 'checkbox' | 'switch';
 
@@ -20,8 +19,6 @@ export interface PressProps extends SurfaceProps {
   testID?: string;
   children?: ReactNode;
 }
-
-const restyleFunctions = composeRestyleFunctions<Theme, SurfaceProps>(surfaceFunctions);
 
 const styles = StyleSheet.create({ dimmed: { opacity: 0.6 }, disabled: { opacity: 0.35 } });
 
@@ -48,7 +45,7 @@ export function Press({
   children,
   ...surface
 }: PressProps): ReactElement {
-  const { style } = useRestyle(restyleFunctions, surface) as { style?: ViewStyle };
+  const { style } = useRestyle(surfaceStyler, surface as object) as { style?: ViewStyle };
   const { colors } = useTheme();
   const pressedStyle = feedback === 'fill' ? { backgroundColor: colors.pressed } : styles.dimmed;
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Key } from '../../components/tracker/Key';
 import { LastPlay } from '../../components/tracker/LastPlay';
@@ -46,6 +46,10 @@ export function LinePicker({
   );
   const last = replay.points.at(-1)?.outcome;
   const lastAction = last?.plays.at(-1)?.action;
+  const list = useRef<ScrollView>(null);
+  const pointCount = replay.points.length;
+
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [pointCount]);
 
   const handleStart = (): void => {
     feedback.turnPage();
@@ -55,7 +59,7 @@ export function LinePicker({
 
   return (
     <>
-      <ScrollView>
+      <ScrollView ref={list}>
         <Box padding="s" gap="xs">
           {last && lastAction && (
             <>
@@ -79,7 +83,7 @@ export function LinePicker({
           <NextPointBar
             isOnOffense={call.startedOnOffense}
             ratio={ratio}
-            countdownFrom={lastLoggedAt(replay)}
+            countdownFrom={replay.current ? null : lastLoggedAt(replay)}
             onSwitchSide={() => onChange((now) => ({ ...now, startedOnOffense: !call.startedOnOffense }))}
             onSwitchRatio={() =>
               onChange((now) => ({ ...now, majority: call.majority && otherMajority(call.majority) }))

@@ -1,21 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Key } from '../../components/tracker/Key';
 import { LastPlay } from '../../components/tracker/LastPlay';
 import { PlayerGrid } from '../../components/tracker/PlayerGrid';
-import { PlayKeys, type Question } from '../../components/tracker/PlayKeys';
+import { PlayKeys } from '../../components/tracker/PlayKeys';
 import { PullKeys } from '../../components/tracker/PullKeys';
 import { TagChips } from '../../components/tracker/TagChips';
 import { Box, pageStyles } from '../../components/ui';
 import { TRACKER_TARGET } from '../../config/theme';
-import { ACTION_RULES } from '../../engine/legality';
 import { canLog, type PointOutcome } from '../../engine/point';
-import { useTracking } from '../../hooks/useTracking';
 import { t } from '../../i18n';
 import { playerName, playText } from '../../i18n/playText';
-import type { ActionType, PlayerRef, Tag } from '../../types/records';
+import type { PlayerRef } from '../../types/records';
 import type { PlayersById } from '../../types/views';
-import { useFeedback } from './useFeedback';
+import { usePointTaps } from './usePointTaps';
 
 interface PointPadProps {
   outcome: PointOutcome;
@@ -46,38 +44,9 @@ export function PointPad({
   onUndo,
 }: PointPadProps): ReactElement {
   const { point } = outcome;
-  const tracking = useTracking(point.gameId);
-  const feedback = useFeedback();
-  const [question, setQuestion] = useState<Question | null>(null);
+  const taps = usePointTaps(point.gameId, onUndo);
+  const { question } = taps;
   const last = outcome.plays.at(-1)?.action;
-
-  const step = (scores: boolean): void => {
-    setQuestion(null);
-    if (scores) feedback.score();
-    else feedback.tap();
-  };
-  const handlePlay = (type: ActionType, playerId?: PlayerRef): void => {
-    step(ACTION_RULES[type].scores !== null);
-    tracking.logPlay(type, playerId);
-  };
-  const handlePlayer = (playerId: PlayerRef): void => {
-    if (question === 'drop' || question === 'callahan') return handlePlay(question, playerId);
-    step(false);
-    if (question === 'puller') tracking.recordPull({ pullerId: playerId });
-    else tracking.giveDisc(playerId);
-  };
-  const handleAsk = (asked: Question): void => {
-    feedback.tap();
-    setQuestion((open) => (open === asked ? null : asked));
-  };
-  const handleTag = (tag: Tag): void => {
-    step(tag === 'callahan');
-    tracking.toggleTag(tag);
-  };
-  const handleTheirCallahan = (): void => {
-    step(true);
-    tracking.logTheirCallahan();
-  };
 
   return (
     // It fits the smallest phone, and scrolls only in a window that is smaller still.
@@ -100,16 +69,15 @@ export function PointPad({
         </Box>
         <Box height={TRACKER_TARGET} justifyContent="center">
           {last ? (
-            <TagChips type={last.type} tags={last.tags} onToggle={handleTag} />
+            <TagChips type={last.type} tags={last.tags} onToggle={taps.tag} />
           ) : (
             <PullKeys
-              key={point.id}
               point={point}
               players={players}
               isAskingPuller={question === 'puller'}
-              onStart={feedback.turnPage}
-              onStop={tracking.recordPull}
-              onAskPuller={() => handleAsk('puller')}
+              onStart={taps.startPull}
+              onStop={taps.stopPull}
+              onAskPuller={() => taps.ask('puller')}
             />
           )}
         </Box>
@@ -118,18 +86,18 @@ export function PointPad({
           players={players}
           holderId={holderId}
           isAsking={question !== null}
-          onTap={handlePlayer}
-          onPlay={handlePlay}
+          onTap={taps.player}
+          onPlay={taps.play}
         />
         <PlayKeys
           canThrow={canLog('throwaway', outcome, holderId)}
           canDrop={canLog('drop', outcome, holderId)}
           canDefend={canLog('opp_turn', outcome, holderId)}
           question={question}
-          onAsk={handleAsk}
-          onPlay={handlePlay}
-          onTheirCallahan={handleTheirCallahan}
-          onUndo={question ? () => step(false) : onUndo}
+          onAsk={taps.ask}
+          onPlay={taps.play}
+          onTheirCallahan={taps.theirCallahan}
+          onUndo={taps.undo}
         />
       </Box>
     </ScrollView>

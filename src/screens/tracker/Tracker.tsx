@@ -1,10 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { Layer } from '../../components/tracker/Layer';
 import { ScoreBar } from '../../components/tracker/ScoreBar';
 import { Box, Button, EmptyState, Screen } from '../../components/ui';
 import { ACTION_RULES } from '../../engine/legality';
+import { nextCall, previewPoint } from '../../engine/lines';
 import { receivesPull } from '../../engine/replay';
 import { useGameCommands, type LiveGame } from '../../hooks/useGames';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { useStayAwake } from '../../hooks/useStayAwake';
 import { useDeviceId, useTracking } from '../../hooks/useTracking';
 import { t } from '../../i18n';
@@ -43,7 +46,8 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
     setSheet(null);
     navigation.navigate('Feed', { gameId });
   };
-  const handleFix = (): void => (hasPlayerToFix ? setSheet('fix') : handlePlays());
+  const handleFix = useStableHandler(() => (hasPlayerToFix ? setSheet('fix') : handlePlays()));
+  const handleSubstitute = useStableHandler(() => setSheet('substitute'));
   const handleUndo = (): void => {
     feedback.tap();
     // Taking back a point's start leaves its call in the picker.
@@ -75,24 +79,31 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
             />
             <Button kind="secondary" label={t('tracker.elsewhere.takeOver')} onPress={takeOver} />
           </EmptyState>
-        ) : current ? (
-          <PointPad
-            outcome={current.outcome}
-            holderId={live.holderId}
-            players={view.playersById}
-            onFixLastPlay={handleFix}
-            onSubstitute={() => setSheet('substitute')}
-            onUndo={handleUndo}
-          />
         ) : (
-          <LinePicker
-            replay={replay}
-            view={view}
-            changes={callChanges}
-            onChange={setCallChanges}
-            onFixLastPlay={handleFix}
-            onUndo={handleUndo}
-          />
+          <Box flex={1}>
+            <Layer isShown={current !== null}>
+              <PointPad
+                outcome={
+                  current?.outcome ?? previewPoint(replay, nextCall(replay, view.players, callChanges))
+                }
+                holderId={live.holderId}
+                players={view.playersById}
+                onFixLastPlay={handleFix}
+                onSubstitute={handleSubstitute}
+                onUndo={handleUndo}
+              />
+            </Layer>
+            <Layer isShown={current === null}>
+              <LinePicker
+                replay={replay}
+                view={view}
+                changes={callChanges}
+                onChange={setCallChanges}
+                onFixLastPlay={handleFix}
+                onUndo={handleUndo}
+              />
+            </Layer>
+          </Box>
         )}
       </Box>
       {sheet && (

@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
-import { fillLine, lastLine, workloads, type LineCall, type LineRules } from '../../engine/lines';
-import { majorityAfter, ratioFor } from '../../engine/mixed';
-import { receivesPull, type GameReplay } from '../../engine/replay';
+import { fillLine, lastLine, nextCall, workloads, type LineCall, type LineRules } from '../../engine/lines';
+import { ratioFor } from '../../engine/mixed';
+import type { GameReplay } from '../../engine/replay';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import type { Player } from '../../types/records';
 
 /** What the user has changed of the next point's call. The rest follows from the game. */
@@ -29,32 +30,34 @@ export function useLineCall(
   players: readonly Player[],
   { changes, onChange }: CallState,
 ): LineCalling {
-  const startedOnOffense = changes.startedOnOffense ?? receivesPull(replay);
-  const majority = changes.majority ?? majorityAfter(replay);
+  const call = nextCall(replay, players, changes);
+  const { startedOnOffense, majority } = call;
   const size = replay.game.playersOnField;
   const rules = { size, ratio: majority && ratioFor(size, majority), loads: workloads(replay) };
 
   const active = players.filter((player) => player.active);
   const opening = lastLine(replay, startedOnOffense);
-  const line = active.filter(({ id }) => (changes.lineup ?? opening).includes(id));
+  const line = active.filter(({ id }) => call.lineup.includes(id));
   const pick = (picked: Player[]): void =>
     onChange((now) => ({ ...now, lineup: picked.map(({ id }) => id) }));
 
   return {
     ...rules,
-    call: { startedOnOffense, majority, lineup: line.map(({ id }) => id) },
+    call,
     line,
     roster: sortBy(
       active,
       ({ id }) => !opening.includes(id),
       (player) => player.line !== (startedOnOffense ? 'O' : 'D'),
     ),
-    toggle: (id) => onChange((now) => ({ ...now, lineup: xor(now.lineup ?? opening, [id]) })),
-    clear: () => pick([]),
-    fill: () => pick(fillLine(line, active, rules)),
-    callUnit: (unit) => {
+    toggle: useStableHandler((id) =>
+      onChange((now) => ({ ...now, lineup: xor(now.lineup ?? opening, [id]) })),
+    ),
+    clear: useStableHandler(() => pick([])),
+    fill: useStableHandler(() => pick(fillLine(line, active, rules))),
+    callUnit: useStableHandler((unit) => {
       const members = active.filter((player) => player.line === unit);
       pick(members.length > size ? fillLine([], members, rules) : members);
-    },
+    }),
   };
 }

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import xor from 'lodash/xor';
 import { ACTION_RULES, conformPlay, isTheirCallahan, type PlayDetails } from '../../engine/legality';
 import { isValidLine, type LineCall } from '../../engine/lines';
-import { canLog, isDroppedPull, type PointOutcome } from '../../engine/point';
+import { canLog, isDroppedPull, POINT_START, type PointOutcome } from '../../engine/point';
 import { indexAfter } from '../../engine/replay';
 import {
   MAX_SUBS,
@@ -28,12 +28,7 @@ export function createPoint(
   return draft.create('points', {
     gameId: replay.game.id,
     index: indexAfter(replay, after),
-    subs: [],
-    pullerId: null,
-    pullHangMs: null,
-    pullOutcome: 'none',
-    scoreOnly: null,
-    cutShort: false,
+    ...POINT_START,
     createdAt: draft.author.now,
     ...fields,
   });
@@ -63,8 +58,8 @@ export function startPoint(draft: Draft, call: LineCall): void {
   if (status === 'final' || current || !isValidLine(call.lineup, game.playersOnField)) return;
   createPoint(draft, points.length, call);
   takeOver(draft);
-  if (points.length > 0) return;
-  if (call.majority) draft.update('games', game, { firstMajority: call.majority });
+  if (points.some(({ outcome }) => !outcome.isScoreOnly)) return;
+  if (call.majority && points.length === 0) draft.update('games', game, { firstMajority: call.majority });
   // A game entered for a past day, as from video, keeps its date.
   const { now } = draft.author;
   if (game.startedAt >= startOfDay(now).getTime()) {

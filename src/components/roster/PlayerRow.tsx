@@ -39,7 +39,7 @@ export function PlayerRow({
       title={player.name}
       label={playerLabel(player)}
       details={[hasSharedNumber && t('roster.sharedNumber'), ...playerDetails(player, isMixed)]}
-      leading={<JerseyNumber number={player.number} color={hasSharedNumber ? 'danger' : undefined} />}
+      leading={<JerseyNumber number={player.number} color={hasSharedNumber ? 'flag' : undefined} />}
       chevron={!isEditable}
       onPress={() => handleTap(onOpen)}
     />

@@ -16,7 +16,7 @@ function download({ name, mimeType, content }: OutgoingFile): void {
 }
 
 async function copyText(text: string): Promise<void> {
-  await setStringAsync(text);
+  if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text');
 }
 
 export const sharing: Sharing = {

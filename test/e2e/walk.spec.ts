@@ -1,0 +1,119 @@
+// Opens every screen and checks it with axe. With SCREENSHOTS=folder it also saves a picture of each,
+// and an owner walks them in every theme at every size.
+import AxeBuilder from '@axe-core/playwright';
+import { randomUUID } from 'node:crypto';
+import { generateTeam } from '../../dev/demo/team';
+import { expect, seed, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+
+const SCREENSHOTS = process.env.SCREENSHOTS;
+const SIZES = [
+  [375, 667],
+  [390, 844],
+  [1280, 800],
+];
+const WALKS = [
+  ['editor', 'Dark', SIZES[1]],
+  ['viewer', 'Sunlight', SIZES[2]],
+].concat(
+  SCREENSHOTS
+    ? ['Standard', 'Dark', 'Sunlight'].flatMap((theme) => SIZES.map((size) => ['owner', theme, size]))
+    : [['owner', 'Standard', SIZES[0]]],
+);
+
+/** A team whose last game is in its final point. */
+function teamInPlay() {
+  const records = generateTeam({ seed: randomUUID(), year: 2026, gamesPerSeason: SCREENSHOTS ? 8 : 2 });
+  records.actions.pop();
+  return records;
+}
+
+/** Each stop is its name and the taps that lead there from the stop before. */
+function stopsFor(role: string) {
+  const only = (isFor: boolean, ...stops) => (isFor ? stops : []);
+  const isEditor = role !== 'viewer';
+  return [
+    ['settings'],
+    ['delete-account', 'Delete account'],
+    ['games', 'Back', 'Games'],
+    ['recap', /, Final, /],
+    ['recap-team', 'Team'],
+    ['recap-players', 'Players'],
+    ['share', 'Share'],
+    ['plays', 'Close', 'Plays'],
+    ...only(isEditor, ['edit-play', /^\S+ \S+ to /], ['edit-point', 'Close', /^Point 1\b/], [null, 'Close']),
+    ['live', 'Back', 'Back', /, Live, /],
+    ...only(
+      isEditor,
+      ['game-menu', 'Game menu'],
+      ['new-game', 'Close', 'Back', 'New game'],
+      ['line-picker', ['Opponent', 'Sawmill'], 'Start game', 'O line'],
+    ),
+    ['teams', 'Back', 'Teams'],
+    ['join', 'Join with code'],
+    ['new-team', 'Back', 'New team'],
+    ['roster', 'Back', /^Riverside Herons, /],
+    ['profile', /^\d+.*Theo/],
+    ['team-stats', 'Back', 'Team stats'],
+    ...['Leaders', 'Players', 'Passes', 'Lines'].map((tab) => [`team-${tab.toLowerCase()}`, tab]),
+    ['attendance', 'Back', 'Attendance'],
+    ...only(
+      isEditor,
+      ['new-session', 'New session'],
+      ['new-player', 'Back', 'Back', 'Add player'],
+      ['invite', 'Back', 'Invite'],
+    ),
+    ...only(
+      role === 'owner',
+      ['import-roster', 'Back', 'Team menu', 'Import roster'],
+      ['import-games', 'Back', 'Team menu', 'Import games'],
+    ),
+    ['members', 'Back', ...only(isEditor, 'Team menu'), 'Members'],
+    ['sign-out', 'Back', 'Back', 'Settings', 'Sign out'],
+    ['sign-in', 'Sign out'],
+    ['create-account', /^Create/],
+    ['reset-password', 'Back', /^Forgot/],
+    ['sign-in-link', 'Back', /link/],
+  ];
+}
+
+async function act(phone: Phone, step) {
+  if (Array.isArray(step)) return phone.fill(...step);
+  const within = (await phone.dialog.isVisible()) ? phone.dialog : phone.page;
+  const named = (role) => within.getByRole(role, { name: step, exact: true });
+  await named('button').or(named('tab')).first().click();
+  if (within !== phone.page) await expect(phone.dialog).toBeHidden();
+}
+
+for (const [role, theme, [width, height]] of WALKS) {
+  test(`every screen is accessible and fits, for the ${role} in ${theme} at ${width}×${height}`, async ({
+    launch,
+  }) => {
+    test.setTimeout(300_000);
+    const phone = await launch((await seed({ records: teamInPlay() }))[role], {
+      viewport: { width, height },
+    });
+    await phone.tab('Settings');
+    await phone.choose(theme);
+    const faults = [];
+    for (const [name, ...steps] of stopsFor(role)) {
+      for (const step of steps) await act(phone, step);
+      if (!name) continue;
+      await phone.page.waitForTimeout(SCREENSHOTS ? 600 : 200);
+      if (SCREENSHOTS)
+        await phone.page.screenshot({ path: `${SCREENSHOTS}/${role}-${theme}-${width}/${name}.png` });
+      const { violations } = await new AxeBuilder({ page: phone.page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      for (const { id, impact, nodes } of violations) {
+        if (impact === 'serious' || impact === 'critical')
+          faults.push(`${name}: ${id} at ${nodes[0].html.slice(0, 160)}`);
+      }
+      if (await phone.page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
+        faults.push(`${name}: too wide`);
+      if (/NaN|undefined|\{\{/.test(await phone.page.innerText('body'))) faults.push(`${name}: a raw value`);
+    }
+    expect(faults).toEqual([]);
+  });
+}

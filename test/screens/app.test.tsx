@@ -1,0 +1,136 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { randomUUID } from 'node:crypto';
+import { StyleSheet } from 'react-native';
+import { App } from '../../App';
+import { TeamRow } from '../../src/components/teams/TeamRow';
+import { DeviceStore } from '../../src/store/device';
+import { pointsTo, TeamBuilder } from '../support/builders';
+import { storeWith } from '../support/stores';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: async () => undefined,
+}));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'brickmark:///',
+  getLinkingURL: () => null,
+  clearInitialURL: () => undefined,
+  addEventListener: () => ({ remove: () => undefined }),
+}));
+jest.mock('../../src/components/teams/TeamRow', () => ({ TeamRow: jest.fn() }));
+
+const { TeamRow: RealTeamRow } = jest.requireActual('../../src/components/teams/TeamRow');
+beforeEach(() => TeamRow.mockImplementation(RealTeamRow));
+
+const never = () => () => undefined;
+
+/** Launches the whole app with no network, on a device that has synced a team. */
+async function launch({ isSignedIn = true, haptics = true } = {}) {
+  const team = new TeamBuilder();
+  team.game([...pointsTo(2, 1), 'D'], { gameTo: 3 });
+  const store = await storeWith(team);
+  const { storage, clock } = store.env;
+  const device = await DeviceStore.open(storage, clock, () => 'phone');
+  const lastUser = isSignedIn
+    ? { id: 'owner', email: 'owner@brickmark.test', displayName: 'Robin', createdAt: 0 }
+    : null;
+  device.update({ lastUser, settings: { ...device.state.settings, haptics } });
+  await store.flush();
+  const services = {
+    storage,
+    clock,
+    newId: randomUUID,
+    auth: { watchUser: never, isSignInLink: () => false },
+    connectivity: { watchOnline: never, watchForeground: never },
+    windowLock: { claim: never },
+    haptics: { play: jest.fn() },
+  };
+  render(<App getServices={() => services} />);
+  return services;
+}
+
+const shown = async (text) =>
+  expect((await screen.findAllByText(text, {}, { timeout: 20_000 }))[0]).toBeOnTheScreen();
+
+/** Jest has no layout pass, and some views wait for theirs. */
+function layOut() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 375, height: 600 } };
+  for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout))
+    fireEvent(view, 'layout', { nativeEvent, persist: () => undefined });
+}
+
+async function tap(...labels) {
+  for (const label of labels) {
+    const found = await screen.findAllByLabelText(label, {}, { timeout: 20_000 });
+    await act(async () => fireEvent.press(found.at(-1)));
+  }
+}
+
+test('sign-in renders and leads to creating an account', async () => {
+  await launch({ isSignedIn: false });
+  await tap(/^Create/);
+  expect(await screen.findByLabelText(/name/i)).toBeOnTheScreen();
+});
+
+test('the team’s screens render', async () => {
+  await launch();
+  await tap('Riverside, Owner', 'Team stats');
+  await shown('Leaders');
+  await tap('Back', 'Attendance', /^(New session|Take attendance)/);
+  await shown('Noah');
+  await tap('Back', 'Back', /^3.*Cleo/);
+  await shown('Catches from most');
+  await tap('Back', 'Back', 'Settings', 'Sunlight');
+  await shown('Auto-upload');
+  await tap('Games', 'New game');
+  await shown('First pull');
+});
+
+test('a game is tracked to its recap and its plays, with the screen awake and haptics on', async () => {
+  const { haptics } = await launch();
+  await tap(/^vs Ironwood/, 'Block, 4 Dan', '1 Ana', '2 Ben');
+  await shown('Ana to Ben');
+  await tap('Goal, 5 Eve');
+  await shown('Top performers');
+  await tap('Plays');
+  layOut();
+  await tap('Goal: Ben to Cleo');
+  await shown('Edit play');
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(haptics.play.mock.calls.flat()).toEqual(['tap', 'tap', 'tap', 'score']);
+});
+
+test('at the largest text size, what a tracker button says still fits its 64 pt; haptics can be off', async () => {
+  const { haptics } = await launch({ haptics: false });
+  await tap(/^vs Ironwood/, 'They turned it', '1 Ana');
+  const tallest = ({ props }) => {
+    const { lineHeight, fontSize } = StyleSheet.flatten(props.style);
+    const scale = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? Infinity);
+    return (lineHeight ?? fontSize) * scale * (props.numberOfLines ?? 1);
+  };
+  const heights = ['2 Ben', 'Goal, 2 Ben', 'They turned it', 'Their Callahan', 'Undo'].map((label) =>
+    screen
+      .getByLabelText(label)
+      .findAll((node) => node.type === 'Text')
+      .reduce((total, text) => total + tallest(text), 0),
+  );
+  expect(Math.min(...heights)).toBeGreaterThan(0);
+  expect(Math.max(...heights)).toBeLessThanOrEqual(60);
+  expect(haptics.play).not.toHaveBeenCalled();
+});
+
+test('a screen that crashes offers to try again, and loses nothing', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await launch();
+  await tap(/^vs Ironwood/, 'They scored');
+  TeamRow.mockImplementation(() => {
+    throw new Error('A bug');
+  });
+  await tap('Back');
+  await shown('Something went wrong');
+  TeamRow.mockImplementation(RealTeamRow);
+  await tap('Try again');
+  await shown('2–2');
+  logged.mockRestore();
+});

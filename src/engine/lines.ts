@@ -44,6 +44,18 @@ export function nextCall(
   return { startedOnOffense, lineup, majority: changes.majority ?? majorityAfter(replay) };
 }
 
+/** A call's line, and its side and ratio only where they are not the game's own suggestion. */
+export function changesIn(
+  { lineup, startedOnOffense, majority }: LineCall,
+  replay: GameReplay,
+): Partial<LineCall> {
+  return {
+    lineup,
+    ...(startedOnOffense !== receivesPull(replay) && { startedOnOffense }),
+    ...(majority !== majorityAfter(replay) && { majority }),
+  };
+}
+
 export function isValidLine(lineup: readonly string[], size: number): boolean {
   return lineup.length === size && new Set(lineup).size === size;
 }

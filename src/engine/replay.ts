@@ -51,7 +51,10 @@ export function halfScoreFor(gameTo: number): number {
 /** Each index's versions, earliest first. There is more than one only after tracking on two devices. */
 function versionsByIndex({ points, actions }: GameLog): PointOutcome[][] {
   const groups: PointOutcome[][] = [];
-  for (const point of points.filter(({ deleted }) => !deleted).sort(byIndex)) {
+  // Deleting a point deletes its plays, so any that are left were logged on a device that did not know.
+  const isKept = ({ id, deleted }: Point): boolean =>
+    !deleted || !!actions[id]?.some((action) => !action.deleted);
+  for (const point of points.filter(isKept).sort(byIndex)) {
     const outcome = replayPoint(point, actions[point.id]);
     const group = groups.at(-1);
     if (group?.[0]?.point.index === point.index) group.push(outcome);
@@ -90,7 +93,11 @@ export function replayGame(log: GameLog): GameReplay {
     if (outcome.result === 'us') scoreUs += 1;
     if (outcome.result === 'them') scoreThem += 1;
     const isUnfinished = isInPlay(outcome) && (isFinal || at < counted.length - 1);
-    const needsReview = isUnfinished || outcome.isFlagged || rivals.length + outcome.rivalRuns.length > 0;
+    const needsReview =
+      isUnfinished ||
+      outcome.isFlagged ||
+      outcome.point.deleted ||
+      rivals.length + outcome.rivalRuns.length > 0;
     return { outcome, number: at + 1, scoreUs, scoreThem, rivals, isUnfinished, needsReview };
   });
 
@@ -119,6 +126,12 @@ export function receivesPull({ game, points, halfAfter }: GameReplay, after = po
 /** The `index` for a point that follows the first `after` points; by default, the next one. */
 export function indexAfter({ points }: GameReplay, after = points.length): number {
   return keyBetween(points[after - 1]?.outcome.point.index, points[after]?.outcome.point.index);
+}
+
+/** Two devices tracked the latest point, so there is no one latest step to take back. */
+export function isUndoAmbiguous({ game, points }: GameReplay): boolean {
+  const last = points.at(-1);
+  return game.endedAt === null && !!last && last.rivals.length + last.outcome.rivalRuns.length > 0;
 }
 
 export type GameResult = 'won' | 'lost' | 'tied';

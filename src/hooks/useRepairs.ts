@@ -6,6 +6,7 @@ import {
   editPoint,
   insertPlay,
   insertScoreOnlyPoint,
+  keepDeletedPoint,
   undoDelete,
   type DeletedPlay,
 } from '../store/commands/repairs';
@@ -20,6 +21,7 @@ const REPAIRS = {
   editPoint,
   insertScoreOnlyPoint,
   deletePoint,
+  keepDeletedPoint,
   resolveRivalPoints,
   resolveRivalRuns,
 };

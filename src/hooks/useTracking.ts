@@ -1,5 +1,6 @@
 import { useDeviceValue } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
+import { uploadGame } from '../store/commands/games';
 import {
   giveDisc,
   logPlay,
@@ -12,6 +13,7 @@ import {
 } from '../store/commands/tracking';
 import { gameKey } from '../store/ledger';
 import { useCommands, type Bound } from './useCommands';
+import { useSettings } from './useSettings';
 
 const TRACKING = { startPoint, giveDisc, logPlay, logTheirCallahan, toggleTag, recordPull, substitute, undo };
 
@@ -25,8 +27,12 @@ export function useDeviceId(): string {
   return useDeviceValue('deviceId');
 }
 
-/** Gives a game that has just ended a full round of upload attempts, even if the queue had given up. */
-export function useQueueUpload(): () => void {
-  const { sync } = useSession();
-  return () => sync.restart();
+/** For a game that has just ended. It gets a full round of attempts, even if the queue had given up. */
+export function useAutoUpload(gameId: string): () => void {
+  const { store, sync } = useSession();
+  const { autoUpload } = useSettings();
+  return () => {
+    if (autoUpload) store.edit(gameKey(gameId), uploadGame);
+    sync.restart();
+  };
 }

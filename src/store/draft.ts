@@ -50,13 +50,18 @@ export class Draft {
 
   update<K extends Kind>(kind: K, record: Records[K], changes: Partial<Fields<K>>): void {
     const present = findVersion(this.ledger, entryOf<Kind>(kind, record));
-    if (!present || present.deleted) return;
+    // A deleted point is still on show for as long as it has plays.
+    if (!present || (present.deleted && kind !== 'points')) return;
     const changed: Stored = recordSchemas[kind].parse({ ...present, ...changes });
     const names = Object.keys(changes) as (keyof Stored)[];
     const fields = names.filter((name) => !isEqual(changed[name], present[name]));
     if (fields.length === 0) return;
     const { createdAs, fields: earlier } = present.unsent ?? {};
-    this.restamp(kind, changed, kind === 'actions' ? {} : { createdAs, fields: union(earlier, fields) });
+    this.restamp(
+      kind,
+      changed,
+      kind === 'actions' || present.deleted ? {} : { createdAs, fields: union(earlier, fields) },
+    );
   }
 
   /** A delete is final. To bring a record back, create it again. */

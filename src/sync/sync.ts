@@ -34,7 +34,7 @@ export class Sync extends Emitter {
     const onChange = (): void => this.emit();
     const memberships = new Memberships(store, cloud, {
       onChange,
-      onContact: () => (queue.state === 'idle' ? undefined : queue.restart()),
+      onContact: () => queue.noteContact(),
     });
     const queue: UploadQueue = new UploadQueue(
       {
@@ -89,7 +89,8 @@ export class Sync extends Emitter {
     if (!summary || summary.unsent === 0 || summary.localOnly) return null;
     if (!canEdit(this.store.roleIn(summary.teamId))) return 'notEditor';
     if (summary.rejected > 0) return 'rejected';
-    return this.running?.queue.state === 'failed' ? 'unreachable' : null;
+    const queue = this.running?.queue;
+    return queue?.hasGivenUp && queue.isHeldUp(key, summary.teamId) ? 'unreachable' : null;
   }
 
   /** "Synced" means that the server has acknowledged every record. */
@@ -97,7 +98,8 @@ export class Sync extends Emitter {
     const summary = this.store.summaries.get(key);
     if (summary?.unsent === 0) return 'synced';
     if (this.failureOf(key)) return 'failed';
-    return !summary?.localOnly && this.isOnline && this.running?.queue.isMoving ? 'uploading' : 'local';
+    if (!summary || summary.localOnly || !this.isOnline || !this.running) return 'local';
+    return this.running.queue.isHeldUp(key, summary.teamId) ? 'local' : 'uploading';
   }
 
   /** Starts the queue over, whatever it was waiting for. */

@@ -167,8 +167,8 @@ export interface Records {
 
 export type Kind = keyof Records;
 
-/** In the order of upload. A session or a game follows its parts, so that nobody sees it half there. */
-export const KINDS: readonly Kind[] = ['teams', 'players', 'marks', 'sessions', 'points', 'actions', 'games'];
+/** In the order of upload. A session, a point or a game follows its parts, so that nobody sees it half there. */
+export const KINDS: readonly Kind[] = ['teams', 'players', 'marks', 'sessions', 'actions', 'points', 'games'];
 
 export const recordSchemas: { [K in Kind]: z.ZodType<Records[K]> } = {
   teams: teamSchema,

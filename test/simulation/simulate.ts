@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import { Dice } from '../../dev/demo/dice';
-import { createGame } from '../../src/store/commands/games';
+import { createGame, uploadGame } from '../../src/store/commands/games';
 import { addPlayer } from '../../src/store/commands/players';
 import { createTeam } from '../../src/store/commands/teams';
 import { attendanceKey, gameKey, teamKey } from '../../src/store/ledger';
@@ -87,6 +87,11 @@ async function edit(device: SyncedDevice, dice: Dice, journal: Journal, { teamId
   });
 }
 
+async function uploadRescuedGames({ store }: SyncedDevice) {
+  for (const [key, { localOnly }] of store.summaries)
+    if (localOnly) await store.using(key, () => store.edit(key, uploadGame));
+}
+
 /** What is wrong with a device, given the cloud's records. */
 async function faultsOf({ store, id }: SyncedDevice, cloud) {
   const expected = omitBy(cloud, ({ gameId }) => cloud[`games/${gameId}`]?.deleted);
@@ -136,6 +141,7 @@ export async function simulate(seed: number, world: World) {
   };
   for (let round = 0; round < 100; round += 1) {
     await world.pass(300_000);
+    for (const device of devices) await uploadRescuedGames(device);
     if (devices.every(({ unsent }) => unsent === 0) && (await inspect()).faults.length === 0) break;
   }
 

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { attendanceHistory, type MarkedSession, type PlayerAttendance } from '../../engine/attendance';
 import { t } from '../../i18n';
 import { SESSION_TYPES, type Player, type Session } from '../../types/records';
-import { Box, Chip, ChipGroup, EmptyState, Section, SegmentedControl } from '../ui';
-import { CardList } from '../ui/CardList';
+import { Box, CardList, Chip, ChipGroup, EmptyState, Section, SegmentedControl } from '../ui';
 import { PlayerRateRow } from './PlayerRateRow';
 import { SessionRow } from './SessionRow';
 

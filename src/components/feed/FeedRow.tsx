@@ -44,11 +44,16 @@ function Content({ item, players, controls }: ContentProps): ReactElement {
       );
     case 'rivals':
     case 'unfinished':
+    case 'deleted':
       return (
         <ReviewRow
           reason={t(`feed.review.${item.kind}.reason`)}
           fixLabel={t(`feed.review.${item.kind}.action`)}
-          onFix={opening({ kind: item.kind, pointId })}
+          onFix={
+            item.kind === 'deleted'
+              ? controls && (() => controls.onKeep(pointId))
+              : opening({ kind: item.kind, pointId })
+          }
         />
       );
     case 'half':

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { playerLabel } from '../../i18n/playText';
 import type { Player } from '../../types/records';
-import { Chip, ChipGroup, Field } from '../ui';
-import type { FieldProps } from '../ui/Field';
+import { Chip, ChipGroup, Field, type FieldProps } from '../ui';
 
 interface PlayerChipsProps extends Omit<FieldProps, 'children'> {
   players: readonly Player[];

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Press, Surface } from '../ui';
-import type { SurfaceProps } from '../ui/restyle';
+import { Press, Surface, type SurfaceProps } from '../ui';
 
 interface RowBodyProps extends SurfaceProps {
   label: string;

@@ -10,7 +10,7 @@ export type FeedItem = { key: string; pointId: string } & (
   | { kind: 'play'; place: PlayPlace }
   | { kind: 'flag'; place: PlayPlace; flag: Flag }
   | { kind: 'addPlay'; at: number }
-  | { kind: 'rivals' | 'unfinished' }
+  | { kind: 'rivals' | 'unfinished' | 'deleted' }
   | { kind: 'half'; point: PointReplay }
 );
 
@@ -40,6 +40,7 @@ export function feedItems({ points, halfAfter }: GameReplay, isEditable: boolean
     });
     const items: FeedItem[] = [{ ...item('heading'), point }];
     if (rivals.length + outcome.rivalRuns.length > 0) items.push(item('rivals'));
+    if (outcome.point.deleted) items.push(item('deleted'));
     items.push(...playItems(outcome));
     if (isUnfinished) items.push(item('unfinished'));
     else if (isEditable && outcome.result === 'open')

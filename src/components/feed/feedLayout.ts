@@ -14,6 +14,7 @@ const HEIGHTS: Record<FeedItem['kind'], number> = {
   flag: 68,
   rivals: 72,
   unfinished: 72,
+  deleted: 72,
   half: POINT_GAP + 28,
 };
 

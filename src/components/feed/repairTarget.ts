@@ -12,4 +12,5 @@ export type RepairTarget =
 export interface FeedControls {
   onOpen: (target: RepairTarget) => void;
   onFix: (place: PlayPlace) => void;
+  onKeep: (pointId: string) => void;
 }

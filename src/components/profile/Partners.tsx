@@ -5,8 +5,7 @@ import { t } from '../../i18n';
 import { playerName } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
 import { ConnectionRow } from '../stats/ConnectionRow';
-import { Card, JerseyNumber, Section } from '../ui';
-import { Columns } from '../ui/Columns';
+import { Card, Columns, JerseyNumber, Section } from '../ui';
 
 const PLACES = 3;
 const WAYS = [

@@ -10,8 +10,7 @@ import { GameFigures } from '../stats/GameFigures';
 import { StatTiles } from '../stats/StatTiles';
 import { TagSummary } from '../stats/TagSummary';
 import { Trend } from '../stats/Trend';
-import { EmptyState, Section } from '../ui';
-import { Columns } from '../ui/Columns';
+import { Columns, EmptyState, Section } from '../ui';
 import { Partners } from './Partners';
 
 const TRENDS = ['plusMinus', 'goals', 'assists', 'blocks', 'turns', 'pointsPlayed'] as const;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { swallowDragClick } from '../ui/swallowDragClick';
+import { swallowDragClick } from '../ui';
 import type { Neighbours } from './ProfileHeader';
 
 const STARTS_AT = 16;

@@ -4,8 +4,7 @@ import type { GameReplay, PointReplay } from '../../engine/replay';
 import { isBreak } from '../../engine/story';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
-import { Box, Press, Text } from '../ui';
-import { Deferred } from '../ui/Deferred';
+import { Box, Deferred, Press, Text } from '../ui';
 
 const SIZE = 52;
 const INKS = { us: 'accent', them: 'them', open: 'textSoft' } as const;

@@ -8,9 +8,7 @@ import { storyText } from '../../i18n/storyText';
 import { ScoreChart } from '../charts/ScoreChart';
 import { KeyFigures } from '../stats/KeyFigures';
 import { TagSummary } from '../stats/TagSummary';
-import { Box, Card, Section, Text, useIsWide } from '../ui';
-import { Columns } from '../ui/Columns';
-import { Deferred } from '../ui/Deferred';
+import { Box, Card, Columns, Deferred, Section, Text, useIsWide } from '../ui';
 import { PerformerRow } from './PerformerRow';
 import { PointStrip } from './PointStrip';
 

@@ -30,7 +30,7 @@ function Swatch({ name, selected }: SwatchProps): ReactElement {
         paddingVertical="m"
       >
         <Icon name={ICONS[name]} size={24} color="accent" />
-        <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {t(`settings.themes.${name}`)}
         </Text>
         {selected && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ConnectionCounts } from '../../engine/counts';
 import { count } from '../../engine/measures';
 import { t } from '../../i18n';
-import type { RowProps } from '../ui/Row';
+import { type RowProps } from '../ui';
 import { FigureListRow } from './FigureListRow';
 
 interface ConnectionRowProps extends Pick<RowProps, 'title' | 'leading' | 'onPress'> {

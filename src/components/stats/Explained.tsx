@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Stat } from '../../engine/measures';
 import { t } from '../../i18n';
 import { statName } from '../../i18n/statText';
-import { Press, Sheet, Text } from '../ui';
-import type { PressProps } from '../ui/Press';
+import { Press, Sheet, Text, type PressProps } from '../ui';
 
 interface ExplainedProps extends Omit<PressProps, 'role' | 'onPress'> {
   stat: Stat;

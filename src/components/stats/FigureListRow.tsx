@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Figure } from '../../engine/measures';
 import { figureText, namedFigureText, sampleText } from '../../i18n/statText';
-import { Box, joinDetails, Row, Text } from '../ui';
-import type { RowProps } from '../ui/Row';
+import { Box, joinDetails, Row, Text, type RowProps } from '../ui';
 import { figureColor } from './figureColor';
 
 interface FigureListRowProps extends Pick<RowProps, 'title' | 'details' | 'leading' | 'onPress'> {

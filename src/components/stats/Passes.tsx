@@ -7,8 +7,7 @@ import { t } from '../../i18n';
 import { playerName } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
 import { HeatMap } from '../charts/HeatMap';
-import { Button, Card, EmptyState, Section, useIsWide } from '../ui';
-import { Columns } from '../ui/Columns';
+import { Button, Card, Columns, EmptyState, Section, useIsWide } from '../ui';
 import { ConnectionRow } from './ConnectionRow';
 import { Footnote } from './Footnote';
 

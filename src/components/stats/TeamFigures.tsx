@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import type { TeamCounts } from '../../engine/counts';
 import { readings, TEAM_STATS, type TeamStat } from '../../engine/measures';
 import { t } from '../../i18n';
-import { Section } from '../ui';
-import { Columns } from '../ui/Columns';
+import { Columns, Section } from '../ui';
 import { HeadToHead } from './HeadToHead';
 import { RateList } from './RateList';
 

@@ -3,6 +3,9 @@ import { TRACKER_TARGET, type Tone } from '../../config/theme';
 import { Box, Icon, Press, Text, type IconName } from '../ui';
 import { MAX_FONT_SCALE } from './sizes';
 
+/** A longer title fills its key already, and cannot grow with the system's text size. */
+const FULL_WIDTH_LETTERS = 8;
+
 interface KeyProps {
   title: string;
   /** What a screen reader says, when the title is not enough. */
@@ -37,6 +40,8 @@ export function Key({
       role="button"
       label={label}
       disabled={disabled}
+      hint={detail}
+      isInstant
       staysLegible={detail !== undefined}
       borderStyle={disabled && detail ? 'dashed' : 'solid'}
       onPress={onPress}
@@ -56,8 +61,7 @@ export function Key({
         textAlign="center"
         numberOfLines={wraps ? 2 : 1}
         paddingHorizontal={wraps ? 's' : 'none'}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={title.length > FULL_WIDTH_LETTERS && !detail ? 1 : MAX_FONT_SCALE}
       >
         {title}
       </Text>

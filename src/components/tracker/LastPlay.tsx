@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
-import { Box, Icon, Press, Text } from '../ui';
+import { Box, Icon, Press, Text, useAnnounce } from '../ui';
 import { MAX_FONT_SCALE } from './sizes';
 
 interface LastPlayProps {
@@ -14,11 +14,13 @@ interface LastPlayProps {
 
 export function LastPlay({ words, hint, isUrgent = false, onPress }: LastPlayProps): ReactElement {
   const text = words ?? t('tracker.noPlayYet');
+  useAnnounce(isUrgent ? hint : null);
   return (
     <Press
       role="button"
       label={t('tracker.lastPlay', { play: text })}
       disabled={words === null}
+      hint={hint}
       staysLegible
       onPress={onPress}
       feedback="fill"

@@ -40,8 +40,12 @@ export const LineTile = memo(function LineTile({
       : rested === 0
         ? t('tracker.line.justOn')
         : t('tracker.line.rested', { count: rested });
+  const workload = joinDetails([t('tracker.line.played', { count: played }), rest]);
+  const match = showsMatch && player.genderMatch !== 'none' && t(`common.genderMatch.${player.genderMatch}`);
   return (
     <Press
+      isInstant
+      hint={joinDetails([match, workload])}
       role="checkbox"
       label={playerLabel(player)}
       selected={selected}
@@ -54,9 +58,9 @@ export const LineTile = memo(function LineTile({
         <Text variant="jersey" color={ink} flex={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {player.number}
         </Text>
-        {showsMatch && player.genderMatch !== 'none' && (
+        {match && (
           <Text variant="small" color={softInk} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t(`common.genderMatch.${player.genderMatch}`)}
+            {match}
           </Text>
         )}
         {selected && <Icon name="checkmark-circle" size={18} color={ink} />}
@@ -65,7 +69,7 @@ export const LineTile = memo(function LineTile({
         {shortName(player.name)}
       </Text>
       <Text variant="small" color={softInk} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {joinDetails([t('tracker.line.played', { count: played }), rest])}
+        {workload}
       </Text>
     </Press>
   );

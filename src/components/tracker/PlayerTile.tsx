@@ -38,9 +38,10 @@ export const PlayerTile = memo(function PlayerTile({
         selected={isHolder}
         disabled={!canBeTapped}
         staysLegible
+        isInstant
         onPress={() => onTap(playerId)}
         variant="control"
-        flex={3}
+        flex={1}
         paddingHorizontal="s"
         justifyContent="center"
         backgroundColor={isHolder ? 'accent' : canBeTapped ? 'card' : 'transparent'}
@@ -61,7 +62,7 @@ export const PlayerTile = memo(function PlayerTile({
         title={playName}
         label={t('tracker.byPlayer', { play: playName, player: label })}
         tone="accent"
-        flex={2}
+        flex={0}
         disabled={!canPlay}
         onPress={() => onPlay(play, playerId)}
       />

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { TRACKER_TARGET } from '../../config/theme';
 import { hangTime } from '../../engine/timers';
 import { t } from '../../i18n';
 import { hangText, playerName, shortName } from '../../i18n/playText';
@@ -46,7 +47,7 @@ export function PullKeys({
   if (startedAt !== null) {
     return (
       <Box flexDirection="row" alignItems="center" gap="xs">
-        <Box flex={1}>
+        <Box flex={1} minWidth={TRACKER_TARGET}>
           <PullClock since={startedAt} />
         </Box>
         {STOPS.map((outcome) => (

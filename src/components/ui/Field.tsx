@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Box, Text } from './restyle';
+import { useAnnounce } from './useAnnounce';
 
 export interface FieldProps {
   label: string;
@@ -10,6 +11,7 @@ export interface FieldProps {
 
 /** A control with its label above and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+  useAnnounce(error);
   return (
     <Box marginTop="l" gap="xs">
       <Text variant="captionStrong">{label}</Text>

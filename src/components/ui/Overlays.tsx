@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmProvider } from './Confirm';
+import { SheetHost } from './SheetHost';
 import { TapShieldProvider } from './TapShield';
 import { ToastProvider } from './Toast';
 
@@ -10,7 +10,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
     <TapShieldProvider>
       <ConfirmProvider>
         <ToastProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetHost>{children}</SheetHost>
         </ToastProvider>
       </ConfirmProvider>
     </TapShieldProvider>

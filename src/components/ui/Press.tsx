@@ -1,6 +1,7 @@
 import { useRestyle } from '@shopify/restyle';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
+import { pressOnLift } from './pressOnLift';
 import { surfaceStyler, useTheme, type SurfaceProps } from './restyle';
 
 export type PressRole = 'button' | 'link' | 'tab' | 'radio' | 'checkbox' | 'switch';
@@ -9,6 +10,8 @@ export interface PressProps extends SurfaceProps {
   role: PressRole;
   /** What a screen reader says. */
   label: string;
+  /** What it says after that. On a phone the label stands for all the text inside. */
+  hint?: string;
   onPress: () => void;
   selected?: boolean;
   disabled?: boolean;
@@ -16,6 +19,8 @@ export interface PressProps extends SurfaceProps {
   feedback?: 'dim' | 'fill';
   /** Stays at full contrast when disabled, because its text labels something else too. */
   staysLegible?: boolean;
+  /** See `pressOnLift`. */
+  isInstant?: boolean;
   testID?: string;
   children?: ReactNode;
 }
@@ -41,6 +46,8 @@ export function Press({
   disabled = false,
   feedback = 'dim',
   staysLegible = false,
+  isInstant = false,
+  hint,
   testID,
   children,
   ...surface
@@ -52,11 +59,13 @@ export function Press({
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityHint={hint}
       disabled={disabled}
       testID={testID}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && !staysLegible && styles.disabled]}
       {...selectionProps(role, selected)}
+      {...(isInstant && !disabled && pressOnLift(onPress))}
     >
       {children}
     </Pressable>

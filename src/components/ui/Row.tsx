@@ -65,7 +65,7 @@ export function Row({
   );
   if (!onPress) return <Box {...layout}>{content}</Box>;
   return (
-    <Press role={role} label={label} onPress={onPress} feedback="fill" {...state} {...layout}>
+    <Press role={role} label={label} hint={detail} onPress={onPress} feedback="fill" {...state} {...layout}>
       {content}
     </Press>
   );

@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { IconButton } from './IconButton';
 import { Box, Surface, Text, useTheme } from './restyle';
+import { useCoverScreens } from './SheetHost';
 
 const MAX_WIDTH = 640;
 const SLIDE = { duration: 160 };
@@ -58,6 +59,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { width, height } = useWindowDimensions();
   const { colors, spacing, strokes } = useTheme();
   const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT + insets.bottom);
+  useCoverScreens();
 
   const handleBack = useEffectEvent((): boolean => {
     onClose();

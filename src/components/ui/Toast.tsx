@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TARGET } from '../../config/theme';
 import { pageStyles } from './layout';
 import type { NoticeAction } from './Notice';
 import { Press } from './Press';
 import { Box, Text } from './restyle';
+import { useAnnounce } from './useAnnounce';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 7000;
@@ -28,10 +28,10 @@ export function useToast(): (toast: ToastContent) => void {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const insets = useSafeAreaInsets();
+  useAnnounce(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);

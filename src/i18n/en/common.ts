@@ -45,7 +45,11 @@ export const common = {
     owner: 'Only the team’s owner can open this.',
   },
   missingTeam: { title: 'Team not found', message: 'You are not a member of this team, or it was deleted.' },
-  missingGame: { title: 'Game not found', message: 'It was deleted, or it has not reached this device yet.' },
+  missingGame: {
+    title: 'Game not found',
+    message:
+      'It was deleted, or it has not reached this device yet. If you had logged plays that were not uploaded, Games has a copy.',
+  },
   unreadable: {
     title: 'Could not open this',
     message: 'The device’s storage did not answer. Nothing was changed.',

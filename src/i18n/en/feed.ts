@@ -36,6 +36,7 @@ export const feed = {
   },
   review: {
     unfinished: { reason: 'Nobody scored this point, yet the game moved on.', action: 'Finish it' },
+    deleted: { reason: 'Another device deleted this point before it saw these plays.', action: 'Keep it' },
     rivals: { reason: 'Two devices tracked this while apart. Only one version counts.', action: 'Compare' },
   },
   play: {

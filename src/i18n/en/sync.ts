@@ -9,6 +9,9 @@ export const sync = {
   offline: 'You are offline. Everything works, and uploads when you reconnect.',
   expired: 'Your sign-in has ended, so nothing is syncing. Your work is safe on this device.',
   signIn: 'Sign in',
+  signInTitle: 'Sign in now?',
+  signInMessage:
+    'It needs a signal, and your games stay closed until you are in. In the middle of a game, wait.',
   unreadable:
     'Something stored on this device could not be read and was set aside. The cloud’s copy takes its place.',
   saveFailing: 'Not saved yet: the device’s storage may be full. Keep Brickmark open while it retries.',

@@ -5,6 +5,7 @@ import { ScoreBar } from '../../components/feed/ScoreBar';
 import { Box, Button, EmptyState, IconButton, pageStyles, Screen, Surface } from '../../components/ui';
 import { nextToReview } from '../../engine/repair';
 import type { GameReplay } from '../../engine/replay';
+import { useRepairs } from '../../hooks/useRepairs';
 import { t } from '../../i18n';
 import { canEdit } from '../../types/account';
 import type { ScreenProps } from '../../types/navigation';
@@ -24,6 +25,7 @@ function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactEle
   const [target, setTarget] = useState<RepairTarget | null>(null);
   const [focus, setFocus] = useState({ pointId });
   const fixPlay = useFixPlay(replay.game.id);
+  const { keepDeletedPoint } = useRepairs(replay.game.id);
   const isEditor = canEdit(team.role);
   const { points, current, status } = replay;
   const toReview = nextToReview(replay, focus.pointId);
@@ -64,7 +66,7 @@ function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactEle
           replay={replay}
           players={team.playersById}
           focus={focus}
-          controls={isEditor ? { onOpen: setTarget, onFix: fixPlay } : undefined}
+          controls={isEditor ? { onOpen: setTarget, onFix: fixPlay, onKeep: keepDeletedPoint } : undefined}
         />
       ) : (
         <EmptyState

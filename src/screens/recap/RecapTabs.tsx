@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { RecapSummary } from '../../components/recap/RecapSummary';
 import { PlayerStats } from '../../components/stats/PlayerStats';
 import { TeamFigures } from '../../components/stats/TeamFigures';
-import { Tabs } from '../../components/ui/Tabs';
+import { Tabs } from '../../components/ui';
 import { playerRows } from '../../engine/playerRows';
 import type { GameReplay } from '../../engine/replay';
 import { gameStats } from '../../engine/stats';

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Box, Text } from '../../components/ui';
+import { Box, Text, useAnnounce } from '../../components/ui';
 import { useIsSaveFailing } from '../../hooks/useSync';
 import { t } from '../../i18n';
 
 /** Stands above every screen for as long as the device refuses a write. */
 export function SaveFailureBanner(): ReactElement | null {
-  if (!useIsSaveFailing()) return null;
+  const message = useIsSaveFailing() ? t('sync.saveFailing') : null;
+  useAnnounce(message);
+  if (!message) return null;
   return (
     <Box backgroundColor="danger">
       <SafeAreaView edges={['top', 'left', 'right']}>
@@ -18,7 +20,7 @@ export function SaveFailureBanner(): ReactElement | null {
           padding="xs"
           maxFontSizeMultiplier={1.2}
         >
-          {t('sync.saveFailing')}
+          {message}
         </Text>
       </SafeAreaView>
     </Box>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState, Notice, ProgressBar } from '../../components/ui';
+import { EmptyState, Notice, ProgressBar, useConfirm } from '../../components/ui';
 import { useRetrySync, useSyncStatus } from '../../hooks/useSync';
 import { t } from '../../i18n';
 
@@ -20,12 +20,21 @@ export function FirstSyncProgress({ progress }: { progress: number }): ReactElem
 export function SyncNotice(): ReactElement | null {
   const { isOnline, isSessionExpired, failure, hasUnreadable, signInAgain } = useSyncStatus();
   const retry = useRetrySync();
-  if (isSessionExpired) {
+  const confirm = useConfirm();
+  const handleSignIn = (): void =>
+    confirm({
+      title: t('sync.signInTitle'),
+      message: t('sync.signInMessage'),
+      confirmLabel: t('sync.signIn'),
+      onConfirm: signInAgain,
+    });
+
+  if (isSessionExpired && isOnline) {
     return (
       <Notice
         tone="danger"
         message={t('sync.expired')}
-        action={{ label: t('sync.signIn'), onPress: signInAgain }}
+        action={{ label: t('sync.signIn'), onPress: handleSignIn }}
       />
     );
   }

@@ -7,7 +7,7 @@ import { Passes } from '../../components/stats/Passes';
 import { PlayerStats } from '../../components/stats/PlayerStats';
 import { PlayingTime } from '../../components/stats/PlayingTime';
 import { TeamOverview } from '../../components/stats/TeamOverview';
-import { Columns } from '../../components/ui/Columns';
+import { Columns } from '../../components/ui';
 import { playerRows } from '../../engine/playerRows';
 import type { GamesStats } from '../../hooks/useStats';
 import { t } from '../../i18n';

@@ -5,7 +5,7 @@ import { ScoreBar } from '../../components/tracker/ScoreBar';
 import { Box, Button, EmptyState, Screen } from '../../components/ui';
 import { ACTION_RULES } from '../../engine/legality';
 import { nextCall, previewPoint } from '../../engine/lines';
-import { receivesPull } from '../../engine/replay';
+import { isUndoAmbiguous, receivesPull } from '../../engine/replay';
 import { useGameCommands, type LiveGame } from '../../hooks/useGames';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { useStayAwake } from '../../hooks/useStayAwake';
@@ -48,11 +48,12 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
   };
   const handleFix = useStableHandler(() => (hasPlayerToFix ? setSheet('fix') : handlePlays()));
   const handleSubstitute = useStableHandler(() => setSheet('substitute'));
-  const handleUndo = (): void => {
+  const handleUndo = useStableHandler(() => {
     feedback.tap();
+    if (isUndoAmbiguous(replay)) return handlePlays();
     // Taking back a point's start leaves its call in the picker.
     setCallChanges(undo() ?? {});
-  };
+  });
 
   return (
     <Screen scroll={false}>

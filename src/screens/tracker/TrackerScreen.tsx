@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useQueueUpload } from '../../hooks/useTracking';
+import { useAutoUpload } from '../../hooks/useTracking';
 import type { ScreenProps } from '../../types/navigation';
 import { GameGate } from '../shared/gates';
 import { Tracker } from './Tracker';
@@ -8,7 +8,7 @@ import { Tracker } from './Tracker';
 /** However the game ended, its recap takes the tracker's place. */
 function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): null {
   const isFocused = useIsFocused();
-  const queueUpload = useQueueUpload();
+  const queueUpload = useAutoUpload(route.params.gameId);
   const handOver = useEffectEvent(() => {
     queueUpload();
     navigation.replace('Recap', route.params);

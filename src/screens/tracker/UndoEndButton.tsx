@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/ui';
-import { lastLoggedAt } from '../../engine/replay';
+import { isUndoAmbiguous, lastLoggedAt } from '../../engine/replay';
 import type { LiveGame } from '../../hooks/useGames';
 import { useDeviceId, useTracking } from '../../hooks/useTracking';
 import { t } from '../../i18n';
@@ -16,8 +16,10 @@ export function UndoEndButton({ live: { replay } }: { live: LiveGame }): ReactEl
   const { undo } = useTracking(game.id);
   const [openedAt] = useState(Date.now);
   const endedAt = game.endedAt ?? lastLoggedAt(replay) ?? 0;
-  if (status !== 'final' || (game.trackerId ?? game.deviceId) !== deviceId || openedAt - endedAt > OFFERED_MS)
-    return null;
+  const endedBy =
+    game.endedAt === null ? replay.points.at(-1)?.outcome.plays.at(-1)?.action.loggedBy : game.deviceId;
+  const hasJustEnded = status === 'final' && endedBy === deviceId && openedAt - endedAt <= OFFERED_MS;
+  if (!hasJustEnded || isUndoAmbiguous(replay)) return null;
 
   const handleUndo = (): void => {
     undo();

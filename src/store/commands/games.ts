@@ -47,10 +47,17 @@ export function updateGame(draft: Draft, changes: Partial<Fields<'games'>>): voi
 }
 
 /** Sets game-to to the higher score plus one, unless `limit` comes sooner. */
-export function applyCap(draft: Draft, limit: number | null): void {
+function applyCap(draft: Draft, limit: number | null): void {
   const { game, scoreUs, scoreThem } = replayIn(draft);
   const capped = Math.max(scoreUs, scoreThem) + 1;
   draft.update('games', game, { gameTo: capped <= (limit ?? MAX_GAME_TO) ? capped : limit });
+}
+
+/** Applies a cap that was called during the latest point, once that point is scored. */
+export function settleCap(draft: Draft): void {
+  const { cap } = draft.ledger.notes;
+  const last = cap && replayIn(draft).points.at(-1)?.outcome;
+  if (last && last.point.id === cap.pointId && last.result !== 'open') applyCap(draft, cap.gameTo);
 }
 
 /** A soft cap: finish the point, then play to the higher score plus one. Calling it again mid-point lifts it. */

@@ -19,8 +19,8 @@ import type { Draft } from '../draft';
 import { gameKey } from '../ledger';
 import type { Store } from '../store';
 import { replayOf } from '../views';
-import { endGame, replayIn, resumeGame, updateGame } from './games';
-import { createAction, createPoint } from './tracking';
+import { endGame, replayIn, resumeGame, settleCap, updateGame } from './games';
+import { copyPoint, createAction, createPoint, removePoint } from './points';
 
 // A repair of something that another device has deleted meanwhile does nothing.
 
@@ -29,6 +29,7 @@ function resumingIfReopened(draft: Draft, change: () => void): void {
   const { game, points } = replayIn(draft);
   const lastDecided = points.findLast(({ outcome }) => outcome.result !== 'open')?.outcome.point;
   change();
+  settleCap(draft);
   if (game.endedAt === null || !lastDecided) return;
   const outcome = findPoint(replayIn(draft), lastDecided.id)?.outcome;
   if (outcome?.result === 'open' && !outcome.point.cutShort) resumeGame(draft);
@@ -67,6 +68,7 @@ export function insertPlay(
   const play = conformPlay(details);
   if (!outcome || isSelfThrow(play)) return;
   createAction(draft, outcome.point, seqAt({ outcome, at }), play);
+  settleCap(draft);
   if (keepChain) followChain(draft, linksAcross({ outcome, at }), play);
 }
 
@@ -140,5 +142,13 @@ export function insertScoreOnlyPoint(
 /** The point's plays go with it. */
 export function deletePoint(draft: Draft, pointId: string): void {
   const point = findPoint(replayIn(draft), pointId)?.outcome.point;
-  if (point) draft.remove('points', point);
+  if (point) removePoint(draft, point);
+}
+
+/** Keeps a point that another device deleted before it saw these plays. A delete is final, so it gets a new id. */
+export function keepDeletedPoint(draft: Draft, pointId: string): void {
+  const point = findPoint(replayIn(draft), pointId)?.outcome.point;
+  if (!point?.deleted) return;
+  copyPoint(draft, draft.ledger, point, point.gameId);
+  removePoint(draft, point);
 }

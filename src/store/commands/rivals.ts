@@ -4,6 +4,7 @@ import { findPoint } from '../../engine/repair';
 import type { Action } from '../../types/records';
 import type { Draft } from '../draft';
 import { replayIn } from './games';
+import { removePoint } from './points';
 
 // These settle what two devices tracked while apart. Without `keepId`, every version is kept.
 
@@ -15,7 +16,7 @@ export function resolveRivalPoints(draft: Draft, pointId: string, keepId?: strin
   const versions = [counted.outcome, ...counted.rivals];
   if (keepId !== undefined) {
     if (!versions.some(({ point }) => point.id === keepId)) return;
-    for (const { point } of versions) if (point.id !== keepId) draft.remove('points', point);
+    for (const { point } of versions) if (point.id !== keepId) removePoint(draft, point);
     return;
   }
   const nextIndex = replay.points[counted.number]?.outcome.point.index;

@@ -1,44 +1,23 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import xor from 'lodash/xor';
-import { ACTION_RULES, conformPlay, isTheirCallahan, type PlayDetails } from '../../engine/legality';
-import { isValidLine, type LineCall } from '../../engine/lines';
-import { canLog, isDroppedPull, POINT_START, type PointOutcome } from '../../engine/point';
-import { indexAfter } from '../../engine/replay';
+import { ACTION_RULES, conformPlay, isTheirCallahan } from '../../engine/legality';
+import { changesIn, isValidLine, type LineCall } from '../../engine/lines';
+import { canLog, isDroppedPull, type PointOutcome } from '../../engine/point';
+import { isUndoAmbiguous } from '../../engine/replay';
 import {
   MAX_SUBS,
   type Action,
   type ActionType,
-  type Fields,
   type PlayerRef,
   type Point,
   type Tag,
 } from '../../types/records';
 import type { Draft } from '../draft';
 import { liveGameOf } from '../live';
-import { applyCap, replayIn, resumeGame, takeOver } from './games';
+import { replayIn, resumeGame, settleCap, takeOver } from './games';
+import { createAction, createPoint, removePoint } from './points';
 
 // Each command checks the game as it is now, so a tap on a button that is about to be disabled does nothing.
-
-export function createPoint(
-  draft: Draft,
-  after: number,
-  fields: LineCall & Partial<Fields<'points'>>,
-): Point {
-  const replay = replayIn(draft);
-  return draft.create('points', {
-    gameId: replay.game.id,
-    index: indexAfter(replay, after),
-    ...POINT_START,
-    createdAt: draft.author.now,
-    ...fields,
-  });
-}
-
-export function createAction(draft: Draft, point: Point, seq: number, details: PlayDetails): Action {
-  const { deviceId, now } = draft.author;
-  const place = { gameId: point.gameId, pointId: point.id, seq };
-  return draft.create('actions', { ...conformPlay(details), ...place, loggedBy: deviceId, createdAt: now });
-}
 
 function notePickup(draft: Draft, playerId: PlayerRef): void {
   const outcome = replayIn(draft).current?.outcome;
@@ -46,11 +25,6 @@ function notePickup(draft: Draft, playerId: PlayerRef): void {
   const { point, plays } = outcome;
   const afterId = plays.at(-1)?.action.id ?? null;
   draft.note({ pickup: { pointId: point.id, afterId, afterSubs: point.subs.length, playerId } });
-}
-
-function applyPendingCap(draft: Draft, pointId: string): void {
-  const { cap } = draft.ledger.notes;
-  if (cap?.pointId === pointId) applyCap(draft, cap.gameTo);
 }
 
 export function startPoint(draft: Draft, call: LineCall): void {
@@ -67,16 +41,26 @@ export function startPoint(draft: Draft, call: LineCall): void {
   }
 }
 
+/** The holder was tapped while the disc was still in the air, and then dropped it. */
+function logDropByHolder(draft: Draft, { point, plays, nextSeq }: PointOutcome, receiverId: string): void {
+  const last = plays.at(-1)?.action;
+  if (last?.type === 'pass') draft.update('actions', last, { type: 'drop' });
+  else createAction(draft, point, nextSeq, conformPlay({ type: 'drop', receiverId }));
+}
+
 /** Logs a play by the holder. `playerId` is its receiver or its defender, where it has one. */
 export function logPlay(draft: Draft, type: ActionType, playerId: PlayerRef = null, tags: Tag[] = []): void {
   const outcome = replayIn(draft).current?.outcome;
   const holderId = liveGameOf(draft.ledger)?.holderId;
   if (!outcome || !canLog(type, outcome, holderId)) return;
   const rule = ACTION_RULES[type];
-  if (rule.hasReceiver && playerId !== null && playerId === holderId) return;
+  if (rule.hasReceiver && playerId !== null && playerId === holderId) {
+    if (type === 'drop') logDropByHolder(draft, outcome, playerId);
+    return;
+  }
   const actorId = rule.actor === 'defender' ? playerId : (holderId ?? null);
   createAction(draft, outcome.point, outcome.nextSeq, { type, actorId, receiverId: playerId, tags });
-  if (rule.scores) applyPendingCap(draft, outcome.point.id);
+  settleCap(draft);
 }
 
 /** The first tap of a possession names the thrower; each later one is a pass. */
@@ -100,7 +84,7 @@ export function toggleTag(draft: Draft, tag: Tag): void {
   if (!action) return;
   if (tag === 'callahan' && action.type === 'block' && current) {
     draft.update('actions', action, conformPlay({ ...action, type: 'callahan' }));
-    applyPendingCap(draft, action.pointId);
+    settleCap(draft);
     return;
   }
   draft.update('actions', action, conformPlay({ ...action, tags: xor(action.tags, [tag]) }));
@@ -142,11 +126,12 @@ function undoPlay(draft: Draft, outcome: PointOutcome, last: Action): void {
   draft.remove('actions', last);
   draft.remove('actions', first);
   const hadThrower = ACTION_RULES[first.type].actor === 'thrower' && !isDroppedPull(outcome, first);
-  if (hadThrower && liveGameOf(draft.ledger)?.holderId !== first.actorId) notePickup(draft, first.actorId);
+  if (hadThrower && liveGameOf(draft.ledger)?.holderId === undefined) notePickup(draft, first.actorId);
 }
 
-/** Takes back the latest step, across a point's end and the game's. Returns the point if that was its start. */
-export function undo(draft: Draft): Point | null {
+/** Takes back the latest step, across a point's end and the game's. If that was a point's start, returns what the user had called. */
+export function undo(draft: Draft): Partial<LineCall> | null {
+  if (isUndoAmbiguous(replayIn(draft))) return null;
   const { game, points } = replayIn(draft);
   const outcome = points.at(-1)?.outcome;
   const last = outcome?.plays.at(-1)?.action;
@@ -155,13 +140,15 @@ export function undo(draft: Draft): Point | null {
     liveGameOf(draft.ledger)?.isPickup && draft.ledger.notes.pickup?.afterSubs === outcome?.point.subs.length;
 
   if (!outcome || game.endedAt !== null || outcome.point.cutShort) resumeGame(draft);
-  else if (isPickupLatest) draft.note({ pickup: undefined });
+  else if (outcome.isScoreOnly && outcome.played.length + outcome.plays.length > 0) {
+    draft.update('points', outcome.point, { scoreOnly: null });
+  } else if (isPickupLatest) draft.note({ pickup: undefined });
   else if (sub && sub.afterSeq >= (last?.seq ?? 0)) {
     changeSubs(draft, outcome.point, outcome.point.subs.slice(0, -1), sub.inId, sub.outId);
   } else if (last) undoPlay(draft, outcome, last);
   else {
-    draft.remove('points', outcome.point);
-    return outcome.point;
+    removePoint(draft, outcome.point);
+    return changesIn(outcome.point, replayIn(draft));
   }
   return null;
 }

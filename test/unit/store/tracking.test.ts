@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { gameStats } from '../../../src/engine/stats';
 import { endGame, resumeGame, toggleCap, updateGame } from '../../../src/store/commands/games';
+import { editPlay } from '../../../src/store/commands/repairs';
 import {
   giveDisc,
   logPlay,
@@ -88,6 +89,47 @@ test('a cap called mid-point goes by the score after it, and leaves half-time al
   expect(live().replay).toMatchObject({ status: 'live', game: { gameTo: 8, halfAtScore: 8 } });
 });
 
+test('a cap also goes on when the point ends through a repair', async () => {
+  const { run, live, team, plays } = await track([...pointsTo(6, 3), 'O A>B']);
+  run(toggleCap);
+  run(editPlay, plays()[0].id, team.play('goal:A>B'));
+  expect(live().replay.game.gameTo).toBe(8);
+});
+
+test('a drop by the player who was just tapped takes their catch back', async () => {
+  const { team, run, tap, id, plays } = await track(['O']);
+  tap('A');
+  run(logPlay, 'drop', id('A'));
+  run(logPlay, 'opp_turn');
+  tap('AB');
+  run(logPlay, 'drop', id('B'));
+  expect(plays()).toMatchObject(['drop:?>A', 'turn', 'drop:A>B'].map((play) => team.play(play)));
+});
+
+test('Undo takes back a result entered by hand before it touches the plays', async () => {
+  const { run, live, plays } = await track([{ plays: 'O A>B B>C', scoreOnly: 'us' }]);
+  run(undo);
+  expect([live().replay.scoreUs, plays().length]).toEqual([0, 2]);
+});
+
+test('Undo leaves a point that two devices tracked for someone to choose', async () => {
+  const { run, live } = await track([
+    { plays: 'O goal:A>B', index: 1 },
+    { plays: 'O goal:C>D', index: 1 },
+  ]);
+  const before = live();
+  run(undo);
+  expect(live()).toBe(before);
+});
+
+test('undoing a point’s start gives back its line, and its side only if that was overridden', async () => {
+  const { run, id } = await track(['O goal:A>B', 'D']);
+  const lineup = [...'ABCDEFG'].map(id);
+  expect(run(undo)).toEqual({ lineup });
+  run(startPoint, { lineup, startedOnOffense: true, majority: null });
+  expect(run(undo)).toEqual({ lineup, startedOnOffense: true });
+});
+
 test('a cap never lengthens a game', async () => {
   const { run, live, id } = await track([...pointsTo(14, 3), 'D']);
   run(toggleCap);
@@ -126,7 +168,7 @@ test('undo restores the state before any step, and one undo a step reaches the s
       if (kind < 3)
         run(startPoint, { lineup: [...'ABCD'].map(id), startedOnOffense: kind > 0, majority: null });
       else if (kind < 9) run(giveDisc, player);
-      else if (kind < 16) run(logPlay, type, player);
+      else if (kind < 16) run(logPlay, type, player === live().holderId ? null : player);
       else if (kind === 16) run(logTheirCallahan);
       else if (kind < 19 && second !== '?') run(substitute, player, id(second));
       else if (first === 'A' && live().replay.status !== 'final') run(endGame);

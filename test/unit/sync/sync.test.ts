@@ -1,6 +1,7 @@
 import { generateTeam } from '../../../dev/demo/team';
 import { createGame, endGame, updateGame, uploadGame } from '../../../src/store/commands/games';
-import { deletePlay, editPlay } from '../../../src/store/commands/repairs';
+import { deletePlay, deletePoint, editPlay, keepDeletedPoint } from '../../../src/store/commands/repairs';
+import { createTeam } from '../../../src/store/commands/teams';
 import { logPlay } from '../../../src/store/commands/tracking';
 import { gameKey, teamKey } from '../../../src/store/ledger';
 import { teamViewOf } from '../../../src/store/views';
@@ -120,6 +121,46 @@ test('a rejected record is kept and shown, holds nothing else up, and goes again
   await phone.sync.retry();
   await clock.advance(1000);
   expect(phone.sync.stateOf(key)).toBe('synced');
+});
+
+test('a team that the server cannot make holds no other upload up', async () => {
+  const phone = await device();
+  phone.connection.server.call = () => new Promise(() => undefined);
+  const { id } = createTeam(phone.store, team.records.teams[0]);
+  await clock.advance(600_000);
+  await run(phone, logPlay, 'stall');
+  await clock.advance(1000);
+  expect([phone.sync.stateOf(teamKey(id)), phone.sync.stateOf(key)]).toEqual(['failed', 'synced']);
+});
+
+describe('a goal logged offline, while another device deletes', () => {
+  async function apart(command, ...args) {
+    const [phone, other] = [await device(), await device('helper')];
+    await other.setOnline(false);
+    await run(other, logPlay, 'goal', team.idOf('C'));
+    await run(phone, command, ...args);
+    await clock.advance(1000);
+    other.connection.losesAnswer = () => true;
+    await other.setOnline(true);
+    await clock.advance(1000);
+    return { phone, other };
+  }
+
+  test('its point: it counts, and waits for review', async () => {
+    const pointId = team.records.points[0].id;
+    const { phone, other } = await apart(deletePoint, pointId);
+    expect(phone.store.games).toMatchObject([{ scoreUs: 1, reviewPointId: pointId }]);
+    await run(phone, keepDeletedPoint, pointId);
+    await clock.advance(1000);
+    expect(other.store.games).toMatchObject([{ scoreUs: 1, reviewPointId: null }]);
+  });
+
+  test('its game: it stays on its device in a copy', async () => {
+    const { phone, other } = await apart((draft) => draft.remove('games', game));
+    expect(phone.store.games).toEqual([]);
+    expect(other.store.games).toMatchObject([{ scoreUs: 1, game: { opponent: 'Ironwood' } }]);
+    expect(other.sync.stateOf(gameKey(other.store.games[0].game.id))).toBe('local');
+  });
 });
 
 test('a removed member keeps only their unsent work, which uploads once they edit again', async () => {

@@ -1,8 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Layer } from '../../components/tracker/Layer';
 import { ScoreBar } from '../../components/tracker/ScoreBar';
-import { Box, Button, EmptyState, Screen } from '../../components/ui';
+import { Box, Button, EmptyState } from '../../components/ui';
 import { ACTION_RULES } from '../../engine/legality';
 import { nextCall, previewPoint } from '../../engine/lines';
 import { isUndoAmbiguous, receivesPull } from '../../engine/replay';
@@ -17,6 +19,8 @@ import { PointPad } from './PointPad';
 import { TrackerSheets, type SheetName } from './TrackerSheets';
 import { useFeedback } from './useFeedback';
 import type { CallChanges } from './useLineCall';
+
+const styles = StyleSheet.create({ column: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' } });
 
 interface TrackerProps {
   live: LiveGame;
@@ -56,57 +60,53 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
   });
 
   return (
-    <Screen scroll={false}>
-      <Box flex={1} width="100%" maxWidth={560} alignSelf="center">
-        <ScoreBar
-          teamName={view.team.name}
-          opponent={game.opponent}
-          scoreUs={replay.scoreUs}
-          scoreThem={replay.scoreThem}
-          pointNumber={current?.number ?? points.length + 1}
-          isOnOffense={isOnOffense}
-          onPlays={handlePlays}
-          onMenu={() => setSheet('menu')}
-        />
-        {isElsewhere ? (
-          <EmptyState
-            icon="phone-portrait-outline"
-            title={t('tracker.elsewhere.title')}
-            message={t('tracker.elsewhere.message')}
-          >
-            <Button
-              label={t('tracker.elsewhere.watch')}
-              onPress={() => navigation.dispatch(StackActions.replace('Recap', { gameId }))}
+    <SafeAreaView style={styles.column}>
+      <ScoreBar
+        teamName={view.team.name}
+        opponent={game.opponent}
+        scoreUs={replay.scoreUs}
+        scoreThem={replay.scoreThem}
+        pointNumber={current?.number ?? points.length + 1}
+        isOnOffense={isOnOffense}
+        onPlays={handlePlays}
+        onMenu={() => setSheet('menu')}
+      />
+      {isElsewhere ? (
+        <EmptyState
+          icon="phone-portrait-outline"
+          title={t('tracker.elsewhere.title')}
+          message={t('tracker.elsewhere.message')}
+        >
+          <Button
+            label={t('tracker.elsewhere.watch')}
+            onPress={() => navigation.dispatch(StackActions.replace('Recap', { gameId }))}
+          />
+          <Button kind="secondary" label={t('tracker.elsewhere.takeOver')} onPress={takeOver} />
+        </EmptyState>
+      ) : (
+        <Box flex={1}>
+          <Layer isShown={current !== null}>
+            <PointPad
+              outcome={current?.outcome ?? previewPoint(replay, nextCall(replay, view.players, callChanges))}
+              holderId={live.holderId}
+              players={view.playersById}
+              onFixLastPlay={handleFix}
+              onSubstitute={handleSubstitute}
+              onUndo={handleUndo}
             />
-            <Button kind="secondary" label={t('tracker.elsewhere.takeOver')} onPress={takeOver} />
-          </EmptyState>
-        ) : (
-          <Box flex={1}>
-            <Layer isShown={current !== null}>
-              <PointPad
-                outcome={
-                  current?.outcome ?? previewPoint(replay, nextCall(replay, view.players, callChanges))
-                }
-                holderId={live.holderId}
-                players={view.playersById}
-                onFixLastPlay={handleFix}
-                onSubstitute={handleSubstitute}
-                onUndo={handleUndo}
-              />
-            </Layer>
-            <Layer isShown={current === null}>
-              <LinePicker
-                replay={replay}
-                view={view}
-                changes={callChanges}
-                onChange={setCallChanges}
-                onFixLastPlay={handleFix}
-                onUndo={handleUndo}
-              />
-            </Layer>
-          </Box>
-        )}
-      </Box>
+          </Layer>
+          <Layer isShown={current === null}>
+            <LinePicker
+              replay={replay}
+              view={view}
+              changes={callChanges}
+              onChange={setCallChanges}
+              onFixLastPlay={handleFix}
+              onUndo={handleUndo}
+            />
+          </Layer>
+        </Box>
+      )}
       {sheet && (
         <TrackerSheets
           name={sheet}
@@ -116,6 +116,6 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
           onClose={() => setSheet(null)}
         />
       )}
-    </Screen>
+    </SafeAreaView>
   );
 }

@@ -1,5 +1,19 @@
 const inNode = {
   testEnvironment: 'node',
+  // Looking a global up is slow in Jest's sandbox, and the simulation does it millions of times.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Set',
+    'String',
+    'Symbol',
+    'WeakMap',
+  ],
   transform: {
     '\\.ts$': [
       'babel-jest',
@@ -35,6 +49,7 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     { ...inNode, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },

@@ -36,7 +36,9 @@ async function serveApp(signal: AbortSignal): Promise<void> {
     `\nOpen Brickmark at http://localhost:${options.port}\n\nSign in with the password ${DEMO_PASSWORD} as`,
   );
   for (const { role, email } of DEMO_LOGINS) console.log(`  ${role.padEnd(8)}${email}`);
-  console.log('\nCtrl-C saves the data and stops everything.\n');
+  console.log(
+    '\nThe first load builds the app, which can take a minute. Ctrl-C saves the data and stops everything.\n',
+  );
   await once(expo, 'close');
 }
 

@@ -21,6 +21,7 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
     queryKey: ['device'],
     queryFn: () => DeviceStore.open(storage, clock, newId),
     staleTime: Infinity,
+    gcTime: Infinity,
     throwOnError: true,
   });
   return device ? <DeviceContext value={device}>{children}</DeviceContext> : null;

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { TAGS } from '../types/records';
 
 // Stats are plain counts, so games add up. Rates and other derived values are in figures.ts.
@@ -58,6 +59,27 @@ export interface Stats {
   connections: Table<ConnectionCounts>;
   /** By everyone who played a point together, sorted. */
   lines: Table<PointCounts>;
+}
+
+/** Connections and lines are most of the numbers and few screens show them, so they are made on first use. */
+export function withLazyTables(
+  { team, unknown, players }: Pick<Stats, 'team' | 'unknown' | 'players'>,
+  makeConnections: () => Stats['connections'],
+  makeLines: () => Stats['lines'],
+): Stats {
+  const connections = once(makeConnections);
+  const lines = once(makeLines);
+  return {
+    team,
+    unknown,
+    players,
+    get connections() {
+      return connections();
+    },
+    get lines() {
+      return lines();
+    },
+  };
 }
 
 export function rowKey(playerIds: readonly string[]): string {

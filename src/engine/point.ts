@@ -104,7 +104,7 @@ export function isDroppedPull({ point, plays }: PointOutcome, action: Action): b
 }
 
 /** We are receiving, and nobody has touched the disc yet. */
-export function awaitsPull({ point, plays }: PointOutcome, holderId: PlayerRef | undefined): boolean {
+function awaitsPull({ point, plays }: PointOutcome, holderId: PlayerRef | undefined): boolean {
   return point.startedOnOffense && plays.length === 0 && holderId === undefined;
 }
 

@@ -4,7 +4,7 @@ import { MAX_JERSEY_NUMBER, type Player } from '../types/records';
 type Jersey = Pick<Player, 'number' | 'active'>;
 
 /** The active player, other than `exceptId`, who wears this number. */
-export function wearerOf(players: readonly Player[], number: number, exceptId?: string): Player | undefined {
+function wearerOf(players: readonly Player[], number: number, exceptId?: string): Player | undefined {
   return players.find((player) => player.active && player.number === number && player.id !== exceptId);
 }
 

@@ -1,4 +1,4 @@
-import { noStats, type Stats, type Table } from './counts';
+import { noStats, withLazyTables, type Stats, type Table } from './counts';
 
 type Row = Record<string, number>;
 
@@ -35,21 +35,25 @@ export function addUp(games: readonly Stats[], earlier: Totals = NO_TOTALS): Tot
   if (gone.length + added.length === 0) return earlier;
   if (gone.length + added.length > parts.size) return addUp(games);
 
-  const { players, connections, lines } = earlier.stats;
-  const stats = {
-    ...earlier.stats,
-    players: { ...players },
-    connections: { ...connections },
-    lines: { ...lines },
+  const shifts = [...added.map((part) => ({ part, sign: 1 })), ...gone.map((part) => ({ part, sign: -1 }))];
+  const row = <R extends Row>(pick: (stats: Stats) => R): R =>
+    shifts.reduce((total, { part, sign }) => shiftRow(total, pick(part), sign), pick(earlier.stats));
+  const table = <R extends Row>(pick: (stats: Stats) => Table<R>): Table<R> => {
+    const total = { ...pick(earlier.stats) };
+    for (const { part, sign } of shifts) shiftTable(total, pick(part), sign);
+    return total;
   };
-  const shift = (part: Stats, sign: number): void => {
-    stats.team = shiftRow(stats.team, part.team, sign);
-    stats.unknown = shiftRow(stats.unknown, part.unknown, sign);
-    shiftTable(stats.players, part.players, sign);
-    shiftTable(stats.connections, part.connections, sign);
-    shiftTable(stats.lines, part.lines, sign);
+  const counts = {
+    team: row(({ team }) => team),
+    unknown: row(({ unknown }) => unknown),
+    players: table(({ players }) => players),
   };
-  for (const part of added) shift(part, 1);
-  for (const part of gone) shift(part, -1);
-  return { parts, stats };
+  return {
+    parts,
+    stats: withLazyTables(
+      counts,
+      () => table(({ connections }) => connections),
+      () => table(({ lines }) => lines),
+    ),
+  };
 }

@@ -29,7 +29,7 @@ export interface Restamp {
 }
 
 /** The version to keep when the cloud's copy meets this device's. */
-export function mergeRecord(local: Stored | undefined, cloud: Stored, { deviceId, now }: Restamp): Stored {
+function mergeRecord(local: Stored | undefined, cloud: Stored, { deviceId, now }: Restamp): Stored {
   if (!local) return cloud;
   const order = compareStamps(cloud, local);
   const { createdAs, fields } = local.unsent ?? {};

@@ -3,7 +3,7 @@ import { z } from 'zod';
 // A message here is a key of the `validation` strings, so forms show it in words.
 
 export const MAX_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 export const idField = z.string().regex(/^[\w-]{1,128}$/);
 

@@ -96,7 +96,8 @@ test('a game is tracked to its recap and its plays, with the screen awake and ha
   await tap('Plays');
   layOut();
   await tap('Goal: Ben to Cleo');
-  await shown('Edit play');
+  // The library's mock draws a sheet inside its screen, which Android hides from TalkBack meanwhile.
+  expect(screen.getByText('Edit play', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(haptics.play.mock.calls.flat()).toEqual(['tap', 'tap', 'tap', 'score']);
 });

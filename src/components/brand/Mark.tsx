@@ -8,17 +8,17 @@ interface MarkProps {
   color: ColorName;
 }
 
-/** A disc that bears the field's brick mark, as in assets/mark.svg but without its margin. */
+/** A disc in flight, as in assets/mark.svg but without its margin. */
 export function Mark({ size, color }: MarkProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="21 21 58 58" fill={colors[color]} aria-hidden>
-      <G transform="rotate(-16 50 50)">
+      <G transform="rotate(-20 50 50)">
         <Path
           fillRule="evenodd"
-          d="M22 46a28 15 0 1 0 56 0a28 15 0 1 0-56 0M50 42.8l9-4.8 6 3.2-9 4.8 9 4.8-6 3.2-9-4.8-9 4.8-6-3.2 9-4.8-9-4.8 6-3.2z"
+          d="M35 50a22 12 0 1 0 44 0a22 12 0 1 0-44 0M42 48.5a15 7 0 1 0 30 0a15 7 0 1 0-30 0M44.5 48a12.5 5 0 1 0 25 0a12.5 5 0 1 0-25 0"
         />
-        <Path d="M22 52.5C26 60 37 63.6 50 63.6S74 60 78 52.5C78 62 65.5 69 50 69S22 62 22 52.5z" />
+        <Path d="M28 41h9l-3 3.6h-6zM21 48.2h11v3.6H21zM26 55.4h8l3 3.6H26z" />
       </G>
     </Svg>
   );

@@ -39,7 +39,9 @@ export function RecapSummary({ replay, rows, onOpenPoint, onOpenPlayer }: RecapS
           <Section label={t('recap.chart.title')}>
             <Card>
               <ScoreChart replay={replay} height={isWide ? 204 : 170} onOpenPoint={onOpenPoint} />
-              <PointStrip replay={replay} onOpenPoint={onOpenPoint} />
+              <Deferred>
+                <PointStrip replay={replay} onOpenPoint={onOpenPoint} />
+              </Deferred>
             </Card>
           </Section>
         )}

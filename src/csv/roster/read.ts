@@ -3,7 +3,7 @@ import { cellAt, fieldCount, readTable, type Columns, type TableFormat, type Tab
 import { inferLayout, type RosterLayout } from './headerless';
 import { readJersey, ROSTER_HEADINGS, type RosterColumn } from './words';
 
-export const MAX_ROSTER_ROWS = 200;
+const MAX_ROSTER_ROWS = 200;
 
 /** A player as typed. Every field stays text, so that a preview can show it and have it fixed in place. */
 export interface RosterRow {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FeedList } from '../../components/feed/FeedList';
 import type { RepairTarget } from '../../components/feed/repairTarget';
 import { ScoreBar } from '../../components/feed/ScoreBar';
@@ -6,6 +6,7 @@ import { Box, Button, EmptyState, IconButton, pageStyles, Screen, Surface } from
 import { nextToReview } from '../../engine/repair';
 import type { GameReplay } from '../../engine/replay';
 import { useRepairs } from '../../hooks/useRepairs';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { t } from '../../i18n';
 import { canEdit } from '../../types/account';
 import type { ScreenProps } from '../../types/navigation';
@@ -24,8 +25,13 @@ interface EventFeedProps {
 function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactElement {
   const [target, setTarget] = useState<RepairTarget | null>(null);
   const [focus, setFocus] = useState({ pointId });
-  const fixPlay = useFixPlay(replay.game.id);
+  const fixPlay = useStableHandler(useFixPlay(replay.game.id));
   const { keepDeletedPoint } = useRepairs(replay.game.id);
+  // Every row takes these, and renders again if they change.
+  const controls = useMemo(
+    () => ({ onOpen: setTarget, onFix: fixPlay, onKeep: keepDeletedPoint }),
+    [fixPlay, keepDeletedPoint],
+  );
   const isEditor = canEdit(team.role);
   const { points, current, status } = replay;
   const toReview = nextToReview(replay, focus.pointId);
@@ -66,7 +72,7 @@ function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactEle
           replay={replay}
           players={team.playersById}
           focus={focus}
-          controls={isEditor ? { onOpen: setTarget, onFix: fixPlay, onKeep: keepDeletedPoint } : undefined}
+          controls={isEditor ? controls : undefined}
         />
       ) : (
         <EmptyState

@@ -7,6 +7,7 @@ import {
   rowKey,
   rowPlayers,
   TEAM_COUNTS,
+  withLazyTables,
   type Counts,
   type Stats,
   type Table,
@@ -75,11 +76,14 @@ export function encodeStats(stats: Stats): string {
 export function decodeStats(data: unknown): Stats {
   const stored = statsSchema.parse(data);
   const lookUp = readDictionary(stored.dictionary);
-  return {
+  const counts = {
     team: unpackCounts(TEAM_COUNTS, stored.team),
     unknown: unpackCounts(PLAYER_COUNTS, stored.unknown),
     players: unpackTable(PLAYER_COUNTS, stored.players, lookUp),
-    connections: unpackTable(CONNECTION_COUNTS, stored.connections, lookUp),
-    lines: unpackTable(POINT_COUNTS, stored.lines, lookUp),
   };
+  return withLazyTables(
+    counts,
+    () => unpackTable(CONNECTION_COUNTS, stored.connections, lookUp),
+    () => unpackTable(POINT_COUNTS, stored.lines, lookUp),
+  );
 }

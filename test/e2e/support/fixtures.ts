@@ -4,6 +4,7 @@ import { connectAdmin, seedTeam, seedUser } from '../../../dev/demo/seed';
 import type { TeamRecords } from '../../../dev/demo/team';
 import { ROLES, type User } from '../../../src/types/account';
 import { APP_PORT, HOST } from '../../emulators/address';
+import { startHeartbeat } from '../../emulators/heartbeat';
 import { Phone } from './phone';
 
 connectAdmin(HOST, APP_PORT);
@@ -31,6 +32,7 @@ export const test = base.extend<{ launch: Launch }>({
   launch: async ({ browser }, use) => {
     const contexts = [];
     const crashes = [];
+    const stopHeartbeat = startHeartbeat();
     await use(async (user, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
@@ -46,6 +48,7 @@ export const test = base.extend<{ launch: Launch }>({
       return phone;
     });
     for (const context of contexts) await context.close();
+    await stopHeartbeat();
     expect(crashes).toEqual([]);
   },
 });

@@ -12,12 +12,14 @@ import { createCloudService } from '../../../src/services/firebase/cloud';
 import { createServerService } from '../../../src/services/firebase/server';
 import { KINDS } from '../../../src/types/records';
 import { APP_PORT, HOST } from '../../emulators/address';
+import { startHeartbeat } from '../../emulators/heartbeat';
 import { simulate } from '../../simulation/simulate';
 import { FakeClock } from '../../support/fakeDevice';
 
 connectAdmin(HOST, APP_PORT);
 // Refused writes are part of the protocol, and the SDK logs each one.
 setLogLevel('silent');
+afterAll(startHeartbeat());
 
 async function connect(email, losesAnswer) {
   const app = initializeApp(DEMO_CONFIG, randomUUID());
@@ -28,14 +30,19 @@ async function connect(email, losesAnswer) {
   const write = (writes) =>
     cloud.write(writes).then(() => (losesAnswer() ? new Promise(() => undefined) : undefined));
   let isOnline = true;
+  let isClosed = false;
   return {
     cloud: { ...cloud, write, reconnect: async () => undefined },
     server: createServerService(clients.functions),
-    setOnline: async (wanted) => {
-      if (wanted !== isOnline) await (wanted ? enableNetwork : disableNetwork)(clients.firestore);
+    // Not awaited: a kill can come meanwhile, and a closed client never answers.
+    setOnline: (wanted) => {
+      if (wanted !== isOnline && !isClosed) void (wanted ? enableNetwork : disableNetwork)(clients.firestore);
       isOnline = wanted;
     },
-    close: () => deleteApp(app),
+    close: () => {
+      isClosed = true;
+      return deleteApp(app);
+    },
   };
 }
 

@@ -54,6 +54,7 @@ test('the last session opens with no backend, and works on when the service has 
   await expect(phone.role('alert')).toContainText('Your sign-in has ended');
   await expect(phone.button('Riverside, Owner')).toBeVisible();
   await phone.tap('Sign in');
+  await phone.tapInDialog('Sign in');
   await phone.signIn(owner.email);
   await expect(phone.button('Riverside, Owner')).toBeVisible();
   await expect(phone.role('alert')).toHaveCount(0);

@@ -106,6 +106,14 @@ test('a double tap on Goal scores once and presses nothing behind it', async ({ 
   await expectLine(phone, 'HIJKLMN');
 });
 
+test('a touch counts once, and a drag across a button not at all', async ({ launch }) => {
+  const { phone } = await openTracker(launch, ['O A>B B>C C>D']);
+  await phone.swipe(phone.button(player('G')), 'right');
+  await phone.button('Undo').tap();
+  await phone.button(player('E')).tap();
+  await expectLastPlay(phone, 'Cleo to Eve');
+});
+
 test('Undo walks back across the game’s end and a point’s, and takes their Callahan back whole', async ({
   launch,
 }) => {

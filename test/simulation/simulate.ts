@@ -14,6 +14,7 @@ import { Journal } from './journal';
 
 const DAY_MS = 86_400_000;
 const STEPS = 36;
+const MAX_ROUNDS = 100;
 const GAME = {
   opponent: 'Ironwood',
   tournament: null,
@@ -116,7 +117,10 @@ export async function simulate(seed: number, world: World) {
   );
   for (const device of devices) await device.launch();
   const team = foundTeam(dice.pick(devices));
-  while (devices.some(({ store }) => store.games.length === 0)) await world.pass(250);
+  for (let round = 0; devices.some(({ store }) => store.games.length === 0); round += 1) {
+    if (round === MAX_ROUNDS) throw new Error('The new team did not reach every device');
+    await world.pass(250);
+  }
 
   for (let step = 0; step < STEPS; step += 1) {
     const device = dice.pick(devices);
@@ -139,7 +143,7 @@ export async function simulate(seed: number, world: World) {
     const cloud = await world.cloudRecords(team.teamId);
     return { cloud, faults: (await Promise.all(devices.map((device) => faultsOf(device, cloud)))).flat() };
   };
-  for (let round = 0; round < 100; round += 1) {
+  for (let round = 0; round < MAX_ROUNDS; round += 1) {
     await world.pass(300_000);
     for (const device of devices) await uploadRescuedGames(device);
     if (devices.every(({ unsent }) => unsent === 0) && (await inspect()).faults.length === 0) break;

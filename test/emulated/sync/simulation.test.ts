@@ -1,42 +1,70 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
-import { disableNetwork, enableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
+/**
+ * The SDK's browser build speaks the protocol that phones do. Its Node build uses gRPC, whose streams the
+ * emulator corrupts when several listeners share one.
+ *
+ * @jest-environment-options {"customExportConditions": ["browser"]}
+ */
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { createUserWithEmailAndPassword, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import {
+  collectionGroup,
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getDocsFromServer,
+  getFirestore,
+  query,
+  setLogLevel,
+  where,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-import { getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import XMLHttpRequest from 'xhr2';
 import { connectEmulators, DEMO_CONFIG } from '../../../dev/connect';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
-import { connectAdmin, seedUser } from '../../../dev/demo/seed';
 import { createCloudService } from '../../../src/services/firebase/cloud';
 import { createServerService } from '../../../src/services/firebase/server';
 import { KINDS } from '../../../src/types/records';
-import { APP_PORT, HOST } from '../../emulators/address';
-import { startHeartbeat } from '../../emulators/heartbeat';
+import { APP_PORT, HOST, PORTS } from '../../emulators/address';
+import { takeTurns } from '../../emulators/takeTurns';
 import { simulate } from '../../simulation/simulate';
 import { FakeClock } from '../../support/fakeDevice';
 
-connectAdmin(HOST, APP_PORT);
+const SEEDS = Array.from({ length: Number(process.env.EMULATED_SEEDS ?? 3) }, (_, at) => at + 1);
+
+const startTimer = setTimeout;
+Object.assign(globalThis, {
+  fetch: takeTurns(fetch),
+  XMLHttpRequest,
+  // Each closed stream leaves a timer running, which would keep Jest from exiting.
+  setTimeout: (...args) => startTimer(...args).unref(),
+});
 // Refused writes are part of the protocol, and the SDK logs each one.
 setLogLevel('silent');
-afterAll(startHeartbeat());
+afterEach(() => Promise.all(getApps().map(deleteApp)));
+
+function openClients() {
+  const app = initializeApp(DEMO_CONFIG, randomUUID());
+  const clients = { auth: initializeAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
+  connectEmulators(clients, HOST, APP_PORT);
+  return { app, ...clients };
+}
 
 async function connect(email, losesAnswer) {
-  const app = initializeApp(DEMO_CONFIG, randomUUID());
-  const clients = { auth: getAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
-  connectEmulators(clients, HOST, APP_PORT);
-  await signInWithEmailAndPassword(clients.auth, email, DEMO_PASSWORD);
-  const cloud = createCloudService(clients.firestore);
+  const { app, auth, firestore, functions } = openClients();
+  await signInWithEmailAndPassword(auth, email, DEMO_PASSWORD);
+  const cloud = createCloudService(firestore);
   const write = (writes) =>
     cloud.write(writes).then(() => (losesAnswer() ? new Promise(() => undefined) : undefined));
   let isOnline = true;
   let isClosed = false;
   return {
     cloud: { ...cloud, write, reconnect: async () => undefined },
-    server: createServerService(clients.functions),
+    server: createServerService(functions),
     // Not awaited: a kill can come meanwhile, and a closed client never answers.
     setOnline: (wanted) => {
-      if (wanted !== isOnline && !isClosed) void (wanted ? enableNetwork : disableNetwork)(clients.firestore);
+      if (wanted !== isOnline && !isClosed) void (wanted ? enableNetwork : disableNetwork)(firestore);
       isOnline = wanted;
     },
     close: () => {
@@ -46,34 +74,40 @@ async function connect(email, losesAnswer) {
   };
 }
 
-async function cloudRecords(teamId) {
-  const records = {};
-  for (const kind of KINDS) {
-    const { docs } = await getAdminFirestore().collectionGroup(kind).where('teamId', '==', teamId).get();
-    for (const document of docs) {
-      const { syncedAt, ...record } = document.data();
-      records[`${kind}/${document.id}`] = record;
+/** Reads what the server has, past the rules and with none of the app's code. */
+function openInspector() {
+  const db = getFirestore(initializeApp(DEMO_CONFIG, randomUUID()));
+  connectFirestoreEmulator(db, HOST, PORTS.firestore, { mockUserToken: 'owner' });
+  return async (teamId) => {
+    const records = {};
+    for (const kind of KINDS) {
+      const ofTeam = query(collectionGroup(db, kind), where('teamId', '==', teamId));
+      for (const document of (await getDocsFromServer(ofTeam)).docs) {
+        const { syncedAt, ...record } = document.data();
+        records[`${kind}/${document.id}`] = record;
+      }
     }
-  }
-  return records;
+    return records;
+  };
 }
 
-test.each([1, 2, 3])('three devices converge on the real rules with nothing lost (seed %i)', async (seed) => {
-  const user = await seedUser({ email: `${randomUUID()}@brickmark.test`, displayName: 'Coach' });
+test.each(SEEDS)('three devices converge on the real rules with nothing lost (seed %i)', async (seed) => {
+  const email = `${randomUUID()}@brickmark.test`;
+  const { user } = await createUserWithEmailAndPassword(openClients().auth, email, DEMO_PASSWORD);
   const clock = new FakeClock(Date.now());
   let answers = 0;
   let isStormy = true;
   const { changes, ...problems } = await simulate(seed, {
     clock,
-    userId: user.id,
-    connect: () => connect(user.email, () => isStormy && (answers += 1) % 6 === 0),
+    userId: user.uid,
+    connect: () => connect(email, () => isStormy && (answers += 1) % 6 === 0),
     // The server's time is real, so the devices' stays within an overlap of it.
     pass: async (ms) => {
       await clock.advance(Math.min(ms, 4000));
       await sleep(Math.min(ms, 250));
     },
     calm: () => (isStormy = false),
-    cloudRecords,
+    cloudRecords: openInspector(),
   });
   expect(problems).toEqual({ faults: [], lost: [] });
   expect(changes).toBeGreaterThan(20);

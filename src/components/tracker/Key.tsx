@@ -74,10 +74,14 @@ export function Key({
   );
 }
 
-/** On a taller phone the rows grow alike, so no button ever moves during a point. */
-export function KeyRow({ children }: { children: ReactNode }): ReactElement {
+interface KeyRowProps {
+  gap?: 'xs' | 's';
+  children: ReactNode;
+}
+
+export function KeyRow({ gap = 'xs', children }: KeyRowProps): ReactElement {
   return (
-    <Box flex={1} flexDirection="row" gap="xs" minHeight={TRACKER_TARGET} maxHeight={TRACKER_TARGET * 1.5}>
+    <Box flex={1} flexDirection="row" gap={gap}>
       {children}
     </Box>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
-import { Box, Icon, Press, Text, useAnnounce } from '../ui';
+import { Box, Icon, pageStyles, Press, Text, useAnnounce } from '../ui';
 import { MAX_FONT_SCALE } from './sizes';
 
 interface LastPlayProps {
@@ -28,11 +28,16 @@ export function LastPlay({ words, hint, isUrgent = false, onPress }: LastPlayPro
       flex={1}
       minHeight={48}
       paddingHorizontal="m"
-      flexDirection="row"
-      alignItems="center"
-      gap="s"
+      alignItems="flex-end"
+      justifyContent="center"
     >
-      <Box flex={1} aria-live="polite">
+      <Box
+        style={pageStyles.sealed}
+        justifyContent="center"
+        paddingLeft="m"
+        paddingRight="xxl"
+        aria-live="polite"
+      >
         <Text variant="strong" numberOfLines={hint ? 1 : 2} maxFontSizeMultiplier={1.1}>
           {text}
         </Text>

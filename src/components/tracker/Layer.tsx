@@ -1,14 +1,26 @@
-import { memo, startTransition, useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  memo,
+  startTransition,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Box, pageStyles } from '../ui';
 
 /** Long enough for the tap that caused a change to be painted first. */
 const CATCH_UP_MS = 150;
 
 const styles = StyleSheet.create({
-  // In a browser only `visibility` also takes it out of the tab order.
-  hidden:
-    Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0, pointerEvents: 'none' },
+  // `willChange` has a browser keep the layer painted, so that showing it only moves it.
+  layer: { justifyContent: 'center', ...Platform.select({ web: { willChange: 'transform' } }) },
+  aside: { transform: [{ translateX: '-100%' }] },
 });
+
+/** Inside a hidden layer, nothing that is itself hidden needs to catch up yet. */
+const InViewContext = createContext(true);
 
 interface LayerProps {
   isShown: boolean;
@@ -23,27 +35,39 @@ const Content = memo(
 );
 
 /**
- * One of the tracker's two faces. The hidden one stays laid out and catches up between taps,
- * so a goal or Start point has only to show it.
+ * One of several faces that fill a parent which hides its overflow. A hidden one waits beside the parent and
+ * catches up between taps, so a turnover, a score or Start point has only to show it.
  */
 export function Layer({ isShown, children }: LayerProps): ReactElement {
+  const isParentInView = useContext(InViewContext);
   const [catchUps, setCatchUps] = useState(0);
+  // Leaving a browser's tab order restyles every element, so that too waits until the tap is painted.
+  const [isInert, setInert] = useState(false);
+  if (isShown && isInert) setInert(false);
 
   useEffect(() => {
-    if (isShown) return undefined;
-    const timer = setTimeout(() => startTransition(() => setCatchUps((count) => count + 1)), CATCH_UP_MS);
+    if (isShown || !isParentInView) return undefined;
+    const catchUp = (): void => {
+      setCatchUps((count) => count + 1);
+      setInert(true);
+    };
+    const timer = setTimeout(() => startTransition(catchUp), CATCH_UP_MS);
     return () => clearTimeout(timer);
-  }, [isShown, children]);
+  }, [isShown, isParentInView, children]);
 
   return (
-    <View
-      style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}
+    <Box
+      gap="xs"
+      style={[pageStyles.sealed, styles.layer, !isShown && styles.aside]}
       aria-hidden={!isShown}
       collapsable={false}
+      {...Platform.select({ web: { inert: isInert } })}
     >
-      <Content isShown={isShown} catchUps={catchUps}>
-        {children}
-      </Content>
-    </View>
+      <InViewContext value={isShown}>
+        <Content isShown={isShown} catchUps={catchUps}>
+          {children}
+        </Content>
+      </InViewContext>
+    </Box>
   );
 }

@@ -13,7 +13,7 @@ interface LineShortcutsProps {
   onFill: () => void;
 }
 
-const chip = { flex: 1, maxFontScale: MAX_FONT_SCALE };
+const chip = { isInstant: true, flex: 1, maxFontScale: MAX_FONT_SCALE };
 
 export function LineShortcuts({
   canClear,

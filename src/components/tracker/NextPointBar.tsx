@@ -20,7 +20,7 @@ export function NextPointBar({
   onSwitchSide,
   onSwitchRatio,
 }: NextPointBarProps): ReactElement {
-  const chip = { icon: 'swap-horizontal', flexShrink: 1, maxFontScale: 1.1 } as const;
+  const chip = { isInstant: true, icon: 'swap-horizontal', flexShrink: 1, maxFontScale: 1.1 } as const;
   return (
     <Box flexDirection="row" alignItems="center" gap="xs">
       <Chip

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
-import type { ActionType } from '../../types/records';
+import type { ActionType, PlayerRef } from '../../types/records';
 import { Key, KeyRow } from './Key';
 
 /** What the next tap on a player answers. */
 export type Question = 'drop' | 'callahan' | 'puller';
 
-interface PlayKeysProps {
+export interface PlayHandlers {
+  onAsk: (question: Question) => void;
+  onPlay: (type: ActionType, playerId?: PlayerRef) => void;
+  onTheirCallahan: () => void;
+  onUndo: () => void;
+}
+
+export interface PlayKeysProps extends PlayHandlers {
   canThrow: boolean;
   canDrop: boolean;
   canDefend: boolean;
   question: Question | null;
-  onAsk: (question: Question) => void;
-  onPlay: (type: ActionType) => void;
-  onTheirCallahan: () => void;
-  onUndo: () => void;
 }
 
 /** The plays that are not on a player's tile: our turnovers above, the defense below. */

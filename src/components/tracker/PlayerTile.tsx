@@ -52,7 +52,7 @@ export const PlayerTile = memo(function PlayerTile({
           <Text variant="figure" color={ink} allowFontScaling={false}>
             {player?.number ?? '?'}
           </Text>
-          {isHolder && <Icon name="disc" size={24} color={ink} />}
+          <Icon name="disc" size={24} color={isHolder ? ink : 'transparent'} />
         </Box>
         <Text variant="strong" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {player ? shortName(player.name) : label}

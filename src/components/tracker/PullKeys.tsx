@@ -19,7 +19,7 @@ interface PullKeysProps {
   isAskingPuller: boolean;
   onStart: () => void;
   onStop: (pull: Pick<Point, 'pullHangMs' | 'pullOutcome'>) => void;
-  onAskPuller: () => void;
+  onAsk: (question: 'puller') => void;
 }
 
 /** Shown until the point's first play, so skipping the timer costs no tap. */
@@ -29,7 +29,7 @@ export function PullKeys({
   isAskingPuller,
   onStart,
   onStop,
-  onAskPuller,
+  onAsk,
 }: PullKeysProps): ReactElement {
   const [timer, setTimer] = useState<{ pointId: string; startedAt: number } | null>(null);
   const startedAt = timer?.pointId === point.id ? timer.startedAt : null;
@@ -75,7 +75,7 @@ export function PullKeys({
           title={t('tracker.pull.puller')}
           detail={isAskingPuller ? t('tracker.ask.puller') : puller}
           isFilled={isAskingPuller}
-          onPress={onAskPuller}
+          onPress={() => onAsk('puller')}
         />
       )}
     </Box>

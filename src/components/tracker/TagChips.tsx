@@ -15,6 +15,7 @@ const TagChip = memo(function TagChip({ tag, selected, disabled, onToggle }: Tag
   return (
     <Chip
       role="checkbox"
+      isInstant
       label={t(`plays.tag.${tag}`)}
       selected={selected}
       disabled={disabled}

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { THEMES } from '../../config/theme';
 
 const { spacing } = THEMES.standard;
@@ -7,7 +7,8 @@ const column = { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.
 /** A screen's column. A list passes `content` or `wideContent` as its `contentContainerStyle`. */
 export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
-  grow: { flexGrow: 1 },
+  /** Fills its parent. A browser lays out a change inside it without going through the page around it. */
+  sealed: { position: 'absolute', inset: 0, ...Platform.select({ web: { contain: 'strict' } }) },
   untouchable: { pointerEvents: 'none' },
   column: { ...column, maxWidth: 640 },
   content: { ...column, maxWidth: 640, flexGrow: 1, paddingBottom: spacing.xl },

@@ -14,9 +14,11 @@ function handleStart({ nativeEvent }: GestureResponderEvent): void {
  * Makes a touch in a browser count as the finger lifts, as it does in the phone app.
  * Left alone, the browser first acts out a mouse's hover, focus and click, which takes half of a tap's 50 ms.
  */
-export function pressOnLift(onPress: () => void): ViewProps {
+export function pressOnLift(onPress: () => void): ViewProps & { delayPressIn?: number } {
   if (Platform.OS !== 'web') return {};
   return {
+    // By default a browser shows the press after 50 ms, just as a quick thumb lifts.
+    delayPressIn: 0,
     onTouchStart: handleStart,
     onTouchEnd: (event) => {
       const [touch] = event.nativeEvent.changedTouches;

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Key } from '../../components/tracker/Key';
 import { LastPlay } from '../../components/tracker/LastPlay';
-import { PlayerGrid } from '../../components/tracker/PlayerGrid';
-import { PlayKeys } from '../../components/tracker/PlayKeys';
+import { Layer } from '../../components/tracker/Layer';
 import { PullKeys } from '../../components/tracker/PullKeys';
+import { SideKeys } from '../../components/tracker/SideKeys';
 import { TagChips } from '../../components/tracker/TagChips';
-import { Box, pageStyles } from '../../components/ui';
-import { TRACKER_TARGET } from '../../config/theme';
+import { Box } from '../../components/ui';
+import { THEMES, TRACKER_TARGET } from '../../config/theme';
 import { canLog, type PointOutcome } from '../../engine/point';
 import { t } from '../../i18n';
 import { playerName, playText } from '../../i18n/playText';
 import type { PlayerRef } from '../../types/records';
 import type { PlayersById } from '../../types/views';
 import { usePointTaps } from './usePointTaps';
+
+const { spacing } = THEMES.standard;
+const styles = StyleSheet.create({
+  pad: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.s, gap: spacing.xs },
+});
 
 interface PointPadProps {
   outcome: PointOutcome;
@@ -50,56 +55,52 @@ export function PointPad({
 
   return (
     // It fits the smallest phone, and scrolls only in a window that is smaller still.
-    <ScrollView bounces={false} contentContainerStyle={pageStyles.grow}>
-      <Box flexGrow={1} padding="s" gap="xs" justifyContent="flex-end">
-        <Box flexDirection="row" gap="xs">
-          <LastPlay
-            words={last ? playText(last, outcome, players) : null}
-            hint={question ? t(`tracker.ask.${question}`) : hintFor(outcome, holderId, players)}
-            isUrgent={question !== null}
-            onPress={onFixLastPlay}
-          />
-          <Key
-            title={t('tracker.sub.short')}
-            label={t('tracker.sub.open')}
-            icon="swap-vertical"
-            flex={0}
-            onPress={onSubstitute}
-          />
-        </Box>
-        <Box height={TRACKER_TARGET} justifyContent="center">
-          {last ? (
-            <TagChips type={last.type} tags={last.tags} onToggle={taps.tag} />
-          ) : (
-            <PullKeys
-              point={point}
-              players={players}
-              isAskingPuller={question === 'puller'}
-              onStart={taps.startPull}
-              onStop={taps.stopPull}
-              onAskPuller={() => taps.ask('puller')}
-            />
-          )}
-        </Box>
-        <PlayerGrid
-          outcome={outcome}
-          players={players}
-          holderId={holderId}
-          isAsking={question !== null}
-          onTap={taps.player}
-          onPlay={taps.play}
+    <ScrollView bounces={false} contentContainerStyle={styles.pad}>
+      <Box flexDirection="row" gap="xs">
+        <LastPlay
+          words={last ? playText(last, outcome, players) : null}
+          hint={question ? t(`tracker.ask.${question}`) : hintFor(outcome, holderId, players)}
+          isUrgent={question !== null}
+          onPress={onFixLastPlay}
         />
-        <PlayKeys
-          canThrow={canLog('throwaway', outcome, holderId)}
-          canDrop={canLog('drop', outcome, holderId)}
-          canDefend={canLog('opp_turn', outcome, holderId)}
-          question={question}
-          onAsk={taps.ask}
-          onPlay={taps.play}
-          onTheirCallahan={taps.theirCallahan}
-          onUndo={taps.undo}
+        <Key
+          title={t('tracker.sub.short')}
+          label={t('tracker.sub.open')}
+          icon="swap-vertical"
+          flex={0}
+          onPress={onSubstitute}
         />
       </Box>
+      <Box height={TRACKER_TARGET} overflow="hidden">
+        <Layer isShown={!last}>
+          <PullKeys
+            point={point}
+            players={players}
+            isAskingPuller={question === 'puller'}
+            onStart={taps.startPull}
+            onStop={taps.stopPull}
+            onAsk={taps.ask}
+          />
+        </Layer>
+        <Layer isShown={!!last}>
+          <TagChips
+            type={last?.type ?? (point.startedOnOffense ? 'pass' : 'block')}
+            tags={last?.tags ?? []}
+            onToggle={taps.tag}
+          />
+        </Layer>
+      </Box>
+      <SideKeys
+        outcome={outcome}
+        players={players}
+        holderId={holderId}
+        question={question}
+        onTap={taps.player}
+        onAsk={taps.ask}
+        onPlay={taps.play}
+        onTheirCallahan={taps.theirCallahan}
+        onUndo={taps.undo}
+      />
     </ScrollView>
   );
 }

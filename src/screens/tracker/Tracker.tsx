@@ -84,7 +84,7 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
           <Button kind="secondary" label={t('tracker.elsewhere.takeOver')} onPress={takeOver} />
         </EmptyState>
       ) : (
-        <Box flex={1}>
+        <Box flex={1} overflow="hidden">
           <Layer isShown={current !== null}>
             <PointPad
               outcome={current?.outcome ?? previewPoint(replay, nextCall(replay, view.players, callChanges))}

@@ -21,6 +21,8 @@ export interface PointReplay {
   scoreThem: number;
   /** The same point as other devices tracked it. These are kept and count for nothing. */
   rivals: PointOutcome[];
+  /** Two devices tracked the point, or a run of its plays, while apart. */
+  hasRivals: boolean;
   /** Nobody scored, yet the game moved on. */
   isUnfinished: boolean;
   needsReview: boolean;
@@ -93,12 +95,9 @@ export function replayGame(log: GameLog): GameReplay {
     if (outcome.result === 'us') scoreUs += 1;
     if (outcome.result === 'them') scoreThem += 1;
     const isUnfinished = isInPlay(outcome) && (isFinal || at < counted.length - 1);
-    const needsReview =
-      isUnfinished ||
-      outcome.isFlagged ||
-      outcome.point.deleted ||
-      rivals.length + outcome.rivalRuns.length > 0;
-    return { outcome, number: at + 1, scoreUs, scoreThem, rivals, isUnfinished, needsReview };
+    const hasRivals = rivals.length + outcome.rivalRuns.length > 0;
+    const needsReview = isUnfinished || outcome.isFlagged || outcome.point.deleted || hasRivals;
+    return { outcome, number: at + 1, scoreUs, scoreThem, rivals, hasRivals, isUnfinished, needsReview };
   });
 
   const last = points.at(-1);
@@ -130,8 +129,7 @@ export function indexAfter({ points }: GameReplay, after = points.length): numbe
 
 /** Two devices tracked the latest point, so there is no one latest step to take back. */
 export function isUndoAmbiguous({ game, points }: GameReplay): boolean {
-  const last = points.at(-1);
-  return game.endedAt === null && !!last && last.rivals.length + last.outcome.rivalRuns.length > 0;
+  return game.endedAt === null && !!points.at(-1)?.hasRivals;
 }
 
 export type GameResult = 'won' | 'lost' | 'tied';

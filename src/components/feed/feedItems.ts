@@ -31,7 +31,7 @@ const playItems = memoizeWeak((outcome: PointOutcome) =>
 /** The game in order: each point's heading, its plays, and what it needs. */
 export function feedItems({ points, halfAfter }: GameReplay, isEditable: boolean): FeedItem[] {
   return points.flatMap((point) => {
-    const { outcome, rivals, isUnfinished, number } = point;
+    const { outcome, hasRivals, isUnfinished, number } = point;
     const pointId = outcome.point.id;
     const item = <Kind extends string>(kind: Kind): { kind: Kind; key: string; pointId: string } => ({
       kind,
@@ -39,7 +39,7 @@ export function feedItems({ points, halfAfter }: GameReplay, isEditable: boolean
       pointId,
     });
     const items: FeedItem[] = [{ ...item('heading'), point }];
-    if (rivals.length + outcome.rivalRuns.length > 0) items.push(item('rivals'));
+    if (hasRivals) items.push(item('rivals'));
     if (outcome.point.deleted) items.push(item('deleted'));
     items.push(...playItems(outcome));
     if (isUnfinished) items.push(item('unfinished'));

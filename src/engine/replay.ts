@@ -50,6 +50,11 @@ export function halfScoreFor(gameTo: number): number {
   return Math.ceil(gameTo / 2);
 }
 
+/** The higher score plus one: what a cap plays to, and the least game-to that leaves a game open. */
+export function capScore({ scoreUs, scoreThem }: GameSummary): number {
+  return Math.max(scoreUs, scoreThem) + 1;
+}
+
 /** Each index's versions, earliest first. There is more than one only after tracking on two devices. */
 function versionsByIndex({ points, actions }: GameLog): PointOutcome[][] {
   const groups: PointOutcome[][] = [];

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { GameReplay } from '../../engine/replay';
+import { capScore, type GameReplay } from '../../engine/replay';
 import { t } from '../../i18n';
 import { MAX_GAME_TO, MAX_LINE_SIZE, MIN_LINE_SIZE, type Game } from '../../types/records';
 import { Card, Row, Stepper, SwitchRow } from '../ui';
@@ -21,9 +21,9 @@ export function GameRules({
   onCap,
   onHalfTime,
 }: GameRulesProps): ReactElement {
-  const { game, status, current, scoreUs, scoreThem } = replay;
+  const { game, status, current } = replay;
   const isOn = status !== 'final';
-  const nextScore = Math.max(scoreUs, scoreThem) + 1;
+  const nextScore = capScore(replay);
   const canCap = status === 'live' && nextScore < (game.gameTo ?? MAX_GAME_TO);
   return (
     <Card>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { GameRules } from '../../components/games/GameRules';
 import { HalfTimeOptions, type HalfChanges } from '../../components/games/HalfTimeOptions';
 import { Box, Card, Row, Sheet, useConfirm } from '../../components/ui';
+import { capScore } from '../../engine/replay';
 import { useDeleteGame, useGameCommands, type LiveGame } from '../../hooks/useGames';
 import { t } from '../../i18n';
 import { MAX_GAME_TO } from '../../types/records';
@@ -16,7 +17,7 @@ interface GameMenuProps {
 
 /** For a game's editors, from the tracker and the recap. */
 export function GameMenu({ live: { replay, isCapPending }, onClose }: GameMenuProps): ReactElement {
-  const { game, status, scoreUs, scoreThem } = replay;
+  const { game, status } = replay;
   const gameId = game.id;
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -25,7 +26,7 @@ export function GameMenu({ live: { replay, isCapPending }, onClose }: GameMenuPr
   const { updateGame, toggleCap, resumeGame } = useGameCommands(gameId);
   const [isOnHalfTime, setOnHalfTime] = useState(false);
 
-  const nextScore = Math.max(scoreUs, scoreThem) + 1;
+  const nextScore = capScore(replay);
   const hasReachedGameTo = game.gameTo !== null && nextScore > game.gameTo;
   const canResume = status === 'final' && (!hasReachedGameTo || nextScore <= MAX_GAME_TO);
 

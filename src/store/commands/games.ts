@@ -1,4 +1,4 @@
-import { halfScoreFor, type GameReplay } from '../../engine/replay';
+import { capScore, halfScoreFor, type GameReplay } from '../../engine/replay';
 import { MAX_GAME_TO, type Fields, type Game } from '../../types/records';
 import type { Draft } from '../draft';
 import { gameKey } from '../ledger';
@@ -48,9 +48,9 @@ export function updateGame(draft: Draft, changes: Partial<Fields<'games'>>): voi
 
 /** Sets game-to to the higher score plus one, unless `limit` comes sooner. */
 function applyCap(draft: Draft, limit: number | null): void {
-  const { game, scoreUs, scoreThem } = replayIn(draft);
-  const capped = Math.max(scoreUs, scoreThem) + 1;
-  draft.update('games', game, { gameTo: capped <= (limit ?? MAX_GAME_TO) ? capped : limit });
+  const replay = replayIn(draft);
+  const capped = capScore(replay);
+  draft.update('games', replay.game, { gameTo: capped <= (limit ?? MAX_GAME_TO) ? capped : limit });
 }
 
 /** Applies a cap that was called during the latest point, once that point is scored. */

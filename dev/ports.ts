@@ -1,6 +1,6 @@
 export const DEMO_PROJECT_ID = 'demo-brickmark';
 
-export interface EmulatorPorts {
+interface EmulatorPorts {
   auth: number;
   firestore: number;
   functions: number;

@@ -1,6 +1,6 @@
 import type { Role } from '../../src/types/account';
 
-export interface Login {
+interface Login {
   role: Role;
   displayName: string;
   email: string;

@@ -8,7 +8,7 @@ import { useDeviceValue } from './DeviceContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
-export interface UserSession {
+interface UserSession {
   user: User;
   account: Account;
   store: Store;

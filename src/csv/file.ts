@@ -3,7 +3,7 @@ import { CsvError } from './errors';
 const MAX_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
 
-export interface CsvFile {
+interface CsvFile {
   /** In bytes, known before the file is read. */
   size: number;
   bytes(): Promise<Uint8Array>;

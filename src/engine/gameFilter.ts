@@ -15,7 +15,7 @@ export function namesIn(games: readonly GameSummary[], field: GameField): string
   return sortBy(uniqBy(names, fold), nameOrder);
 }
 
-export interface Narrowed {
+interface Narrowed {
   /** Null when no game bears the name that was asked for. Then every game is kept. */
   name: string | null;
   games: readonly GameSummary[];

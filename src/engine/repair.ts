@@ -114,7 +114,7 @@ export function likelyPlay(place: Place): PlayDetails {
   return playFor(place, isOurs ? 'pass' : 'block');
 }
 
-export type Fix =
+type Fix =
   | { kind: 'ourTurnover' | 'theirTurnover'; play: PlayDetails }
   | { kind: 'goalWasPass'; goal: Action }
   | { kind: 'delete' };

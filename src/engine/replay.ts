@@ -3,7 +3,7 @@ import { byIndex, keyBetween } from './order';
 import { replayPoint, type PointOutcome } from './point';
 
 /** A game's facts, in any order, deleted records included. */
-export interface GameLog {
+interface GameLog {
   game: Game;
   points: readonly Point[];
   /** By point id. */

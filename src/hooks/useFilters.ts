@@ -9,7 +9,7 @@ import { fromCalendarDate } from '../utils/dates';
 import { useAttendance } from './useAttendance';
 import { useGames } from './useGames';
 
-export interface FilteredGames<T> {
+interface FilteredGames<T> {
   filter: Filter<T>;
   games: readonly GameSummary[];
 }

@@ -32,7 +32,7 @@ export function useImportRoster(teamId: string): (rows: readonly RosterRow[]) =>
   return useCommands(teamKey(teamId), ROSTER_COMMANDS).importRoster;
 }
 
-export interface SeasonFile extends Season {
+interface SeasonFile extends Season {
   /** The games that the team did not have when the file was read. */
   newGames: readonly SeasonGame[];
 }

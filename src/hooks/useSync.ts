@@ -51,7 +51,7 @@ export function useFirstSync(): number | null {
   return progress ?? (isUnheard && !hasWaited ? 0 : null);
 }
 
-export interface SyncStatus {
+interface SyncStatus {
   isOnline: boolean;
   isSessionExpired: boolean;
   /** Why some of the user's work is not uploading. */

@@ -13,7 +13,7 @@ import {
   type Unsent,
 } from './ledger';
 
-export interface Author {
+interface Author {
   deviceId: string;
   now: number;
   newId: () => string;

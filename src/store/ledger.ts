@@ -55,7 +55,7 @@ export type Stored<K extends Kind = Kind> = Records[K] & { unsent?: Unsent };
 export type Entry<K extends Kind = Kind> = { [P in K]: { kind: P; record: Stored<P> } }[K];
 
 /** Actions are grouped by point and marks by session; other kinds have one group. */
-export type Groups<K extends Kind = Kind> = Readonly<Record<string, readonly Stored<K>[]>>;
+type Groups<K extends Kind = Kind> = Readonly<Record<string, readonly Stored<K>[]>>;
 
 /** Immutable. A change replaces only the groups that it touches, so work on the others can be remembered. */
 export interface Ledger {

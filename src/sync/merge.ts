@@ -23,7 +23,7 @@ function withoutMark({ unsent, ...record }: Stored): Stored {
   return record;
 }
 
-export interface Restamp {
+interface Restamp {
   deviceId: string;
   now: number;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Box, Press, Text } from '../ui';
 
-export interface Part<Name> {
+interface Part<Name> {
   name: Name;
   label: string;
   /** What the part is set to. */

@@ -8,7 +8,7 @@ import { Section } from '../ui';
 import { FigureListRow } from './FigureListRow';
 import { ShortList } from './ShortList';
 
-export interface GameFigure extends GameSummary {
+interface GameFigure extends GameSummary {
   figure: Figure;
 }
 

@@ -12,7 +12,7 @@ const detailsSchema = playerSchema.pick({
   genderMatch: true,
 });
 
-export type PlayerDetails = Omit<Fields<'players'>, 'active'>;
+type PlayerDetails = Omit<Fields<'players'>, 'active'>;
 
 export type RowProblem =
   | { field: 'name'; code: 'nameMissing' }

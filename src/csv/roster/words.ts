@@ -2,7 +2,7 @@ import type { Player } from '../../types/records';
 import { wholeNumber, wordKey } from '../cells';
 
 export const CHOICE_FIELDS = ['position', 'line', 'genderMatch'] as const;
-export type ChoiceField = (typeof CHOICE_FIELDS)[number];
+type ChoiceField = (typeof CHOICE_FIELDS)[number];
 
 // prettier-ignore
 export const ROSTER_HEADINGS = {

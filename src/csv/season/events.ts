@@ -17,7 +17,7 @@ import type { NameRef } from './types';
 const MAX_SCORE = 99;
 const UNKNOWN_PLAYER = /^anonymous$/i;
 
-export type Phase = 'offense' | 'defense';
+type Phase = 'offense' | 'defense';
 
 const PHASES = new Map<string, Phase>([
   ['o', 'offense'],

@@ -10,7 +10,7 @@ import type { DateOrder, Season, SeasonGame, SeasonNote } from './types';
 /** A greater elapsed time is a row that was edited days later, not the game's length. */
 const MAX_GAME_SECONDS = 24 * 60 * 60;
 
-export interface SeasonOptions {
+interface SeasonOptions {
   /** The answer to an `ambiguousDate` failure. */
   dateOrder?: DateOrder;
 }

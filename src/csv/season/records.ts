@@ -14,14 +14,14 @@ import type { NameRef, SeasonGame } from './types';
 const IMPORT_LOGGER = 'import';
 const ID_TAIL_DIGITS = 7;
 
-export interface ImportOptions {
+interface ImportOptions {
   stamp: Pick<Stamp, 'teamId' | 'updatedAt' | 'deviceId'>;
   /** Several names may share a player. A name that is not here becomes an unknown player. */
   playerIds: ReadonlyMap<string, string>;
   generation?: number;
 }
 
-export interface GameRecords {
+interface GameRecords {
   game: Game;
   points: Point[];
   actions: Action[];

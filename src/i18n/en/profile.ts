@@ -1,3 +1,5 @@
+import { roster } from './roster';
+
 export const profile = {
   title: 'Player',
   edit: 'Edit player',
@@ -12,8 +14,5 @@ export const profile = {
     title: 'No points played',
     message: 'Trends, passing partners and games appear after their first point.',
   },
-  missing: {
-    title: 'Player not found',
-    message: 'They are not on this team’s roster, or have not reached this device yet.',
-  },
+  missing: roster.missing,
 } as const;

@@ -9,9 +9,9 @@ function requireFreeNumber(draft: Draft, fields: Fields<'players'>, before?: Pla
   }
 }
 
-export function addPlayer(draft: Draft, fields: Fields<'players'>, id?: string): Player {
+export function addPlayer(draft: Draft, fields: Fields<'players'>): Player {
   requireFreeNumber(draft, fields);
-  return draft.create('players', fields, id);
+  return draft.create('players', fields);
 }
 
 export function updatePlayer(draft: Draft, playerId: string, changes: Partial<Fields<'players'>>): void {

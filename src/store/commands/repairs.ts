@@ -111,7 +111,7 @@ export function undoDelete(store: Store, deleted: DeletedPlay): Promise<boolean>
   });
 }
 
-export type PointChanges = Partial<Omit<Fields<'points'>, 'gameId' | 'index' | 'createdAt'>>;
+type PointChanges = Partial<Omit<Fields<'points'>, 'gameId' | 'index' | 'createdAt'>>;
 
 /** Substitutions follow a changed line, and a point that we received has no puller of ours. */
 export function editPoint(draft: Draft, pointId: string, changes: PointChanges): void {
@@ -124,17 +124,12 @@ export function editPoint(draft: Draft, pointId: string, changes: PointChanges):
 }
 
 /** Adds a missed point, as a score only, after the first `after` points. */
-export function insertScoreOnlyPoint(
-  draft: Draft,
-  after: number,
-  scoredBy: Side,
-  startedOnOffense?: boolean,
-): Point {
+export function insertScoreOnlyPoint(draft: Draft, after: number, scoredBy: Side): Point {
   const replay = replayIn(draft);
   return createPoint(draft, after, {
     lineup: [],
     scoreOnly: scoredBy,
-    startedOnOffense: startedOnOffense ?? receivesPull(replay, after),
+    startedOnOffense: receivesPull(replay, after),
     majority: majorityAfter(replay, after),
   });
 }

@@ -4,6 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { awaitsCreation, teamKey } from '../store/ledger';
 import { ROLES, type Membership } from '../types/account';
 import type { Loadable } from '../types/views';
+import { nameOrder } from '../utils/nameOrder';
 import { useStoreValue } from './useStoreValue';
 
 /** A listener that cannot reach the server says nothing, so this much silence counts as a failure. */
@@ -42,7 +43,7 @@ export function useMembers(teamId: string): Loadable<Membership[]> {
   const value = sortBy(
     members,
     ({ role }) => ROLES.indexOf(role),
-    ({ displayName }) => displayName.toLowerCase(),
+    ({ displayName }) => nameOrder(displayName),
   );
   return { state: 'ready', value };
 }

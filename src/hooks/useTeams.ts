@@ -4,12 +4,13 @@ import { createTeam, updateTeam, type TeamDetails } from '../store/commands/team
 import { teamKey } from '../store/ledger';
 import { teamViewOf } from '../store/views';
 import type { Loadable, TeamView } from '../types/views';
+import { nameOrder } from '../utils/nameOrder';
 import { useStoreValue } from './useStoreValue';
 
 /** The user's teams that are whole on this device, by name. */
 export function useTeams(): TeamView[] {
   const teams = useStoreValue((store) => store.teams).flatMap((ledger) => teamViewOf(ledger) ?? []);
-  return sortBy(teams, ({ team }) => team.name.toLowerCase());
+  return sortBy(teams, ({ team }) => nameOrder(team.name));
 }
 
 export function useTeam(teamId: string): Loadable<TeamView> {

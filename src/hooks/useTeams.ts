@@ -20,8 +20,12 @@ export function useTeam(teamId: string): Loadable<TeamView> {
   return { state: ledger?.notes.role ? 'loading' : 'missing' };
 }
 
-/** Saves a team's details, as a new team when no id is given. */
-export function useSaveTeam(): (details: TeamDetails, teamId?: string) => void {
+export function useCreateTeam(): (details: TeamDetails) => void {
   const { store } = useSession();
-  return (details, teamId) => (teamId ? updateTeam(store, teamId, details) : void createTeam(store, details));
+  return (details) => void createTeam(store, details);
+}
+
+export function useUpdateTeam(teamId: string): (changes: Partial<TeamDetails>) => void {
+  const { store } = useSession();
+  return (changes) => updateTeam(store, teamId, changes);
 }

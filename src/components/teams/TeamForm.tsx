@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { t } from '../../i18n';
 import { DIVISIONS, teamSchema } from '../../types/records';
+import { changesFrom } from '../../utils/changes';
 import { Button, Chip, ChipGroup, Field, FormChoice, FormText, Screen, useDiscardGuard } from '../ui';
 
 const schema = teamSchema.pick({ name: true, division: true, seasonStartMonth: true });
@@ -17,20 +18,21 @@ interface TeamFormProps {
   title: string;
   submitLabel: string;
   initial: Values;
-  onSubmit: (values: Values) => void;
+  onSubmit: (values: Values, changes: Partial<Values>) => void;
 }
 
 export function TeamForm({ title, submitLabel, initial, onSubmit }: TeamFormProps): ReactElement {
+  const [opened] = useState(initial);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: initial,
+    defaultValues: opened,
   });
   const { value: startMonth, onChange: onMonthChange } = useController({
     control,
     name: 'seasonStartMonth',
   }).field;
   const saveOnce = useDiscardGuard(formState.isDirty);
-  const handleSave = handleSubmit((values) => saveOnce(() => onSubmit(values)));
+  const handleSave = handleSubmit((values) => saveOnce(() => onSubmit(values, changesFrom(opened, values))));
 
   return (
     <Screen title={title} footer={<Button label={submitLabel} onPress={handleSave} />}>

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { TeamForm } from '../../components/teams/TeamForm';
-import { useSaveTeam } from '../../hooks/useTeams';
+import { useUpdateTeam } from '../../hooks/useTeams';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../types/navigation';
 import { TeamGate } from '../shared/gates';
 
 export function EditTeamScreen({ navigation, route }: ScreenProps<'EditTeam'>): ReactElement {
-  const saveTeam = useSaveTeam();
+  const { teamId } = route.params;
+  const updateTeam = useUpdateTeam(teamId);
   return (
-    <TeamGate teamId={route.params.teamId} needs="owner">
+    <TeamGate teamId={teamId} needs="owner">
       {({ team }) => (
         <TeamForm
           title={t('teams.editTitle')}
           submitLabel={t('common.save')}
           initial={team}
-          onSubmit={(details) => {
-            saveTeam(details, team.id);
+          onSubmit={(_, changes) => {
+            updateTeam(changes);
             navigation.goBack();
           }}
         />

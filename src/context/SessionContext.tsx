@@ -59,7 +59,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   useEffect(() => services.auth.watchUser((known) => setConfirmedId(known?.id ?? null)), [services]);
 
   useEffect(
-    () => (user && confirmedId === user.id ? account?.connect(user) : undefined),
+    () => (user && confirmedId === user.id ? account?.connect(user) : account?.sync.watchOnline()),
     [account, user, confirmedId],
   );
 

@@ -56,12 +56,7 @@ export class Sync extends Emitter {
     const subscriptions = [
       store.subscribe(() => queue.nudge()),
       connectivity.watchForeground((isForeground) => isForeground && wake()),
-      connectivity.watchOnline((isOnline) => {
-        if (isOnline === this.isOnline) return;
-        this.isOnline = isOnline;
-        if (isOnline) wake();
-        this.emit();
-      }),
+      this.watchOnline(wake),
       memberships.start(),
     ];
     queue.restart();
@@ -72,6 +67,16 @@ export class Sync extends Emitter {
       for (const unsubscribe of subscriptions) unsubscribe();
       this.emit();
     };
+  }
+
+  /** Keeps `isOnline` current without syncing, as it must be while the session is lost. */
+  watchOnline(onReconnect?: () => void): Unsubscribe {
+    return this.services.connectivity.watchOnline((isOnline) => {
+      if (isOnline === this.isOnline) return;
+      this.isOnline = isOnline;
+      if (isOnline) onReconnect?.();
+      this.emit();
+    });
   }
 
   /** The server has said which teams the user is in. */

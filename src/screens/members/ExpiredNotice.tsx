@@ -4,5 +4,6 @@ import { SyncNotice } from '../shared/SyncNotices';
 
 /** Only the notice of a lost session. The others say that everything works offline, which these screens do not. */
 export function ExpiredNotice(): ReactElement | null {
-  return useSyncStatus().isSessionExpired ? <SyncNotice /> : null;
+  const { isSessionExpired, isOnline } = useSyncStatus();
+  return isSessionExpired && isOnline ? <SyncNotice /> : null;
 }

@@ -43,6 +43,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const services = useServices();
   const user = useDeviceValue('lastUser');
   const deviceId = useDeviceValue('deviceId');
+  const [userAtLaunch] = useState(user);
   const [confirmedId, setConfirmedId] = useState<string | null>();
 
   // A store outlives a sign-out, so writes that storage still refuses are not dropped with it.
@@ -58,10 +59,12 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => services.auth.watchUser((known) => setConfirmedId(known?.id ?? null)), [services]);
 
-  useEffect(
-    () => (user && confirmedId === user.id ? account?.connect(user) : account?.sync.watchOnline()),
-    [account, user, confirmedId],
-  );
+  useEffect(() => {
+    if (!user || confirmedId !== user.id) return account?.sync.watchOnline();
+    // Each sign-in replaces the object.
+    if (user !== userAtLaunch) account?.saveProfile(user);
+    return account?.connect();
+  }, [account, user, userAtLaunch, confirmedId]);
 
   useEffect(
     () =>

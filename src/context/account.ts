@@ -45,10 +45,13 @@ export class Account {
     return new Account(await Store.open({ userId, deviceId, storage, clock, newId }), storage, services);
   }
 
-  /** Syncs until the result is called. The sign-in service must know the user for that long. */
-  connect(user: User): Unsubscribe {
-    // The profile is written at every launch, so one that fails now is made up for.
+  /** Only a sign-in shows that the user exists. At a launch, this could restore a profile that was deleted elsewhere. */
+  saveProfile(user: User): void {
     if (!this.isDeleting) this.profileSaved = this.services.cloud.saveUser(user).catch(() => undefined);
+  }
+
+  /** Syncs until the result is called. The sign-in service must know the user for that long. */
+  connect(): Unsubscribe {
     this.isConnected = true;
     this.adjustSync();
     return () => {

@@ -36,6 +36,8 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    // A restored backup would give two phones one device id, and their plays could not be told apart.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

@@ -7,7 +7,7 @@ import { replayOf } from '../views';
 
 export type GameDetails = Omit<Fields<'games'>, 'halfAtScore' | 'halfAfterIndex' | 'trackerId' | 'endedAt'>;
 
-/** The game as the draft has it so far. */
+/** The game as the draft has it so far. A command that waits behind a dialog must first see that it is still there. */
 export function replayIn(draft: Draft): GameReplay {
   const replay = replayOf(draft.ledger);
   if (!replay) throw new Error('The game was deleted');
@@ -30,7 +30,9 @@ export function createGame(store: Store, teamId: string, details: GameDetails, a
 
 export function deleteGame(store: Store, gameId: string): void {
   const key = gameKey(gameId);
-  if (store.get(key)?.notes.localOnly) store.forget(key);
+  const ledger = store.get(key);
+  if (ledger && !replayOf(ledger)) return;
+  if (ledger?.notes.localOnly) store.forget(key);
   else store.edit(key, (draft) => draft.remove('games', replayIn(draft).game));
 }
 
@@ -72,6 +74,7 @@ export function toggleCap(draft: Draft): void {
 }
 
 export function endGame(draft: Draft): void {
+  if (!replayOf(draft.ledger)) return;
   const { game, current } = replayIn(draft);
   if (current) draft.update('points', current.outcome.point, { cutShort: true });
   draft.update('games', game, { endedAt: draft.author.now });

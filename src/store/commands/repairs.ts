@@ -136,7 +136,8 @@ export function insertScoreOnlyPoint(draft: Draft, after: number, scoredBy: Side
 
 /** The point's plays go with it. */
 export function deletePoint(draft: Draft, pointId: string): void {
-  const point = findPoint(replayIn(draft), pointId)?.outcome.point;
+  const replay = replayOf(draft.ledger);
+  const point = replay && findPoint(replay, pointId)?.outcome.point;
   if (point) removePoint(draft, point);
 }
 

@@ -1,5 +1,5 @@
 import { findPlay, lateSub, likelyFix, likelyPlay, nextToReview, retype } from '../../../src/engine/repair';
-import { deleteGame } from '../../../src/store/commands/games';
+import { deleteGame, endGame } from '../../../src/store/commands/games';
 import {
   deletePlay,
   deletePoint,
@@ -250,4 +250,16 @@ describe('points', () => {
     game.run(editPoint, game.pointId(1), { scoreOnly: null, cutShort: true });
     expect(game.replay()).toMatchObject({ status: 'final', scoreUs: 0, reviewPointId: null });
   });
+});
+
+test('what is confirmed after the game was deleted does nothing', async () => {
+  const record = team.game(['O A>B']);
+  const game = await gameUnderRepair(team, record);
+  const pointId = game.pointId(1);
+  deleteGame(game.store, record.id);
+  const deleted = game.store.get(game.key);
+  game.run(endGame);
+  game.run(deletePoint, pointId);
+  deleteGame(game.store, record.id);
+  expect(game.store.get(game.key)).toBe(deleted);
 });

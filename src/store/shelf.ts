@@ -16,8 +16,9 @@ const statsName = (key: LedgerKey): string => `stats/${key}`;
  * has a true summary or none, and start-up rebuilds the missing ones.
  */
 export class Shelf {
-  /** The ledgers that changed since their summary was written, each with its encoder. */
-  private readonly touched = new Map<LedgerKey, LedgerEncoder>();
+  /** The ledgers that changed since their summary was written. */
+  private readonly touched = new Set<LedgerKey>();
+  private readonly encoders = new Map<LedgerKey, LedgerEncoder>();
 
   constructor(private readonly vault: Vault) {}
 
@@ -39,11 +40,21 @@ export class Shelf {
     return this.vault.readDerived(keys.map(statsName), decodeStats);
   }
 
+  /** Encodes a ledger ahead of its first change, which then costs only the groups that it touches. */
+  prepare(ledger: Ledger): void {
+    if (!this.encoders.has(ledger.key)) this.encoderOf(ledger.key)(ledger);
+  }
+
+  /** No more changes are expected for now. */
+  release(key: LedgerKey): void {
+    this.encoders.delete(key);
+  }
+
   write(ledger: Ledger): void {
     const { key } = ledger;
     if (!this.touched.has(key)) this.vault.remove(summaryName(key), ledgerName(key));
-    const encode = this.touched.get(key) ?? createLedgerEncoder();
-    this.touched.set(key, encode);
+    this.touched.add(key);
+    const encode = this.encoderOf(key);
     this.vault.write(ledgerName(key), () => encode(ledger));
   }
 
@@ -56,6 +67,7 @@ export class Shelf {
 
   remove(key: LedgerKey): void {
     this.touched.delete(key);
+    this.release(key);
     for (const name of [summaryName(key), statsName(key), ledgerName(key)]) {
       this.vault.remove(name, ledgerName(key));
     }
@@ -68,5 +80,11 @@ export class Shelf {
   /** Storage holds the ledger's latest state. */
   isWritten(key: LedgerKey): boolean {
     return !this.vault.writer.isPending(ledgerName(key));
+  }
+
+  private encoderOf(key: LedgerKey): LedgerEncoder {
+    const encode = this.encoders.get(key) ?? createLedgerEncoder();
+    this.encoders.set(key, encode);
+    return encode;
   }
 }

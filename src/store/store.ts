@@ -230,13 +230,17 @@ export class Store extends Emitter {
     this.isTidyDue = true;
   }
 
-  /** Lets go of the ledgers that nobody holds, each only once storage has all of it. */
+  /** Lets go of the ledgers that nobody holds, each only once storage has all of it, and readies open games for an edit. */
   private tidy(): void {
     this.isTidyDue = false;
     const held = new Set([...this.holds].map(({ key }) => key));
     for (const [key, ledger] of this.ledgers) {
-      if (held.has(key)) continue;
+      if (held.has(key)) {
+        if (replayOf(ledger) && canEdit(this.roleIn(ledger.teamId))) this.shelf.prepare(ledger);
+        continue;
+      }
       this.settle(ledger);
+      this.shelf.release(key);
       if (isTeamKey(key)) continue;
       if (this.cachedStats.has(key)) this.cachedStats.set(key, statsOf(ledger));
       if (this.shelf.isWritten(key)) this.ledgers.delete(key);

@@ -6,7 +6,7 @@ const RETRY_MS = 2000;
 /** The lane of a write that vouches for every earlier one, as a cursor does for its records. */
 export const AFTER_ALL = '*';
 
-export interface Write {
+interface Write {
   /** Writes of one lane land strictly in order. */
   lane: string;
   key: string;

@@ -11,7 +11,7 @@ export function SaveOrDelete({ onSave, onDelete }: SaveOrDeleteProps): ReactElem
   return (
     <>
       <Button kind="quietDanger" icon="trash-outline" label={t('common.delete')} onPress={onDelete} />
-      <Button flex={1} label={t('common.save')} onPress={onSave} />
+      <Button flex={1} isInstant label={t('common.save')} onPress={onSave} />
     </>
   );
 }

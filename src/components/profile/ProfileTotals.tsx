@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { AttendanceCounts } from '../../engine/attendance';
+import { attendanceRate, type AttendanceCounts } from '../../engine/attendance';
 import { noPlayerCounts, type PlayerCounts, type TeamCounts } from '../../engine/counts';
 import { playingTime } from '../../engine/figures';
 import { percent, PLAYER_STATS, readings } from '../../engine/measures';
@@ -34,7 +34,7 @@ export function ProfileTotals({ counts: played, team, attendance }: ProfileTotal
         readings={[
           ...readings(PLAYER_STATS, ['pointsPlayed'], counts),
           { stat: 'playingTime', figure: percent(playingTime(counts, team)) },
-          { stat: 'attendance', figure: percent({ made: attendance.attended, of: attendance.marked }) },
+          { stat: 'attendance', figure: percent(attendanceRate(attendance)) },
         ]}
       />
     </Box>

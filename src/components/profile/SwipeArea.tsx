@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { swallowDragClick } from '../ui';
+import { pageStyles, swallowDragClick, useStableHandler } from '../ui';
 import type { Neighbours } from './ProfileHeader';
 
 const STARTS_AT = 16;
@@ -18,10 +18,10 @@ interface SwipeAreaProps extends Neighbours {
 /** Turns a sideways swipe into the previous or next page, and leaves vertical drags to the scroll view. */
 export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps): ReactElement {
   const offset = useSharedValue(0);
-  const turn = (distance: number): void => {
+  const turn = useStableHandler((distance: number) => {
     swallowDragClick();
     if (Math.abs(distance) >= TURNS_AT) (distance > 0 ? onPrevious : onNext)?.();
-  };
+  });
   const pan = Gesture.Pan()
     .activeOffsetX([-STARTS_AT, STARTS_AT])
     .failOffsetY([-STARTS_AT, STARTS_AT])
@@ -37,7 +37,7 @@ export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps): Rea
   const style = useAnimatedStyle(() => ({ flexGrow: 1, transform: [{ translateX: offset.get() }] }));
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={style}>{children}</Animated.View>
+      <Animated.View style={[pageStyles.movable, style]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

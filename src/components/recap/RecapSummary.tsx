@@ -34,30 +34,30 @@ export function RecapSummary({ replay, rows, onOpenPoint, onOpenPlayer }: RecapS
         )}
         <KeyFigures team={team} />
       </Box>
-      <Columns>
-        {story && (
-          <Section label={t('recap.chart.title')}>
-            <Card>
-              <ScoreChart replay={replay} height={isWide ? 204 : 170} onOpenPoint={onOpenPoint} />
-              <Deferred>
-                <PointStrip replay={replay} onOpenPoint={onOpenPoint} />
-              </Deferred>
-            </Card>
-          </Section>
-        )}
-        <Deferred>
-          {best.length > 0 && (
-            <Section label={t('recap.topPerformers')}>
+      <Deferred>
+        <Columns>
+          {story && (
+            <Section label={t('recap.chart.title')}>
               <Card>
-                {best.map((row) => (
-                  <PerformerRow key={row.id} row={row} onPress={() => onOpenPlayer(row.player.id)} />
-                ))}
+                <ScoreChart replay={replay} height={isWide ? 204 : 170} onOpenPoint={onOpenPoint} />
+                <PointStrip replay={replay} onOpenPoint={onOpenPoint} />
               </Card>
             </Section>
           )}
-          <TagSummary counts={team} />
-        </Deferred>
-      </Columns>
+          <>
+            {best.length > 0 && (
+              <Section label={t('recap.topPerformers')}>
+                <Card>
+                  {best.map((row) => (
+                    <PerformerRow key={row.id} row={row} onPress={() => onOpenPlayer(row.player.id)} />
+                  ))}
+                </Card>
+              </Section>
+            )}
+            <TagSummary counts={team} />
+          </>
+        </Columns>
+      </Deferred>
     </>
   );
 }

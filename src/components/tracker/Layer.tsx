@@ -13,11 +13,7 @@ import { Box, pageStyles } from '../ui';
 /** Long enough for the tap that caused a change to be painted first. */
 const CATCH_UP_MS = 150;
 
-const styles = StyleSheet.create({
-  // `willChange` has a browser keep the layer painted, so that showing it only moves it.
-  layer: { justifyContent: 'center', ...Platform.select({ web: { willChange: 'transform' } }) },
-  aside: { transform: [{ translateX: '-100%' }] },
-});
+const styles = StyleSheet.create({ aside: { transform: [{ translateX: '-100%' }] } });
 
 /** Inside a hidden layer, nothing that is itself hidden needs to catch up yet. */
 const InViewContext = createContext(true);
@@ -58,7 +54,8 @@ export function Layer({ isShown, children }: LayerProps): ReactElement {
   return (
     <Box
       gap="xs"
-      style={[pageStyles.sealed, styles.layer, !isShown && styles.aside]}
+      justifyContent="center"
+      style={[pageStyles.sealed, pageStyles.movable, !isShown && styles.aside]}
       aria-hidden={!isShown}
       collapsable={false}
       {...Platform.select({ web: { inert: isInert } })}

@@ -7,8 +7,8 @@ import { Countdown } from './Timers';
 interface NextPointBarProps {
   isOnOffense: boolean;
   ratio: Ratio | null;
-  /** When the last point ended. */
-  countdownFrom: number | null;
+  /** When the last point ended: null while it is in play, and undefined before the first. */
+  countdownFrom: number | null | undefined;
   onSwitchSide: () => void;
   onSwitchRatio: () => void;
 }
@@ -38,7 +38,7 @@ export function NextPointBar({
         />
       )}
       <Box flex={1} />
-      {countdownFrom !== null && (
+      {countdownFrom !== undefined && (
         <>
           <Icon name="timer-outline" color="textSoft" />
           <Countdown key={countdownFrom} since={countdownFrom} />

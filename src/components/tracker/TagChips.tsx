@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { ACTION_RULES, isTagLocked } from '../../engine/legality';
 import { t } from '../../i18n';
@@ -35,7 +36,7 @@ interface TagChipsProps {
   onToggle: (tag: Tag) => void;
 }
 
-export function TagChips({ type, tags, onToggle }: TagChipsProps): ReactElement {
+export const TagChips = memo(function TagChips({ type, tags, onToggle }: TagChipsProps): ReactElement {
   // Tagging a block as a Callahan makes it one.
   const offered = ACTION_RULES[type === 'block' ? 'callahan' : type].tags;
   return (
@@ -51,4 +52,4 @@ export function TagChips({ type, tags, onToggle }: TagChipsProps): ReactElement 
       ))}
     </Box>
   );
-}
+}, isEqual);

@@ -7,21 +7,18 @@ import { Text } from '../ui';
 import { MAX_FONT_SCALE } from './sizes';
 
 /** The time since `since`, read from the clock at each tick so that it is right after the phone was locked. */
-function useElapsed(since: number, tickMs: number, limitMs: number): number {
+function useElapsed(since: number | null, tickMs: number, limitMs: number): number {
   const [now, setNow] = useState(Date.now);
-  const isRunning = now - since <= limitMs;
+  const elapsed = since === null ? 0 : now - since;
+  const isRunning = since !== null && elapsed <= limitMs;
   useEffect(() => {
     const timer = isRunning ? setInterval(() => setNow(Date.now()), tickMs) : undefined;
     return () => clearInterval(timer);
   }, [isRunning, tickMs]);
-  return now - since;
+  return elapsed;
 }
 
-interface TimerProps {
-  since: number;
-}
-
-export function PullClock({ since }: TimerProps): ReactElement {
+export function PullClock({ since }: { since: number }): ReactElement {
   const elapsed = useElapsed(since, 100, MAX_HANG_MS);
   return (
     <Text role="timer" variant="figure" textAlign="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -30,7 +27,8 @@ export function PullClock({ since }: TimerProps): ReactElement {
   );
 }
 
-export function Countdown({ since }: TimerProps): ReactElement {
+/** Without `since` it waits at its full time. */
+export function Countdown({ since }: { since: number | null }): ReactElement {
   const seconds = secondsToPull(useElapsed(since, 250, BETWEEN_POINTS_MS));
   return (
     <Text

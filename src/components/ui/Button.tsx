@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { TARGET, type ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
-import { Press } from './Press';
+import { Press, type PressProps } from './Press';
 import { Text, useTheme, type SurfaceProps } from './restyle';
 
 const KINDS = {
@@ -13,7 +13,7 @@ const KINDS = {
   quietDanger: { fill: 'transparent', edge: 'transparent', ink: 'danger' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-interface ButtonProps extends SurfaceProps {
+interface ButtonProps extends SurfaceProps, Pick<PressProps, 'isInstant'> {
   label: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { IconButton } from './IconButton';
 import { Surface, Text } from './restyle';
 
-export interface StepperProps {
+interface StepperProps {
   label: string;
   value: number;
   min: number;

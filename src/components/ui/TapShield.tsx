@@ -7,7 +7,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { pageStyles } from './layout';
 
 /** Longer than the gap in a double tap, shorter than it takes to read a new screen. */
 const SHIELD_MS = 400;
@@ -32,9 +33,11 @@ export function TapShieldProvider({ children }: { children: ReactNode }): ReactE
   return (
     <TapShieldContext value={raise}>
       {children}
-      {isRaised && (
-        <View testID="tap-shield" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
-      )}
+      <View
+        testID="tap-shield"
+        style={[pageStyles.sealed, !isRaised && pageStyles.untouchable]}
+        onStartShouldSetResponder={() => true}
+      />
     </TapShieldContext>
   );
 }

@@ -37,3 +37,4 @@ export { TextField } from './TextField';
 export { useToast } from './Toast';
 export { useAnnounce } from './useAnnounce';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useStableHandler } from './useStableHandler';

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { THEMES } from '../../config/theme';
 
 const { spacing } = THEMES.standard;
@@ -9,6 +9,8 @@ export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
   /** Fills its parent. A browser lays out a change inside it without going through the page around it. */
   sealed: { position: 'absolute', inset: 0, ...Platform.select({ web: { contain: 'strict' } }) },
+  /** A browser keeps it painted, so that moving it costs nothing. */
+  movable: { ...Platform.select({ web: { willChange: 'transform' } as ViewStyle }) },
   untouchable: { pointerEvents: 'none' },
   column: { ...column, maxWidth: 640 },
   content: { ...column, maxWidth: 640, flexGrow: 1, paddingBottom: spacing.xl },

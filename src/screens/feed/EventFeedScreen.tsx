@@ -2,11 +2,19 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FeedList } from '../../components/feed/FeedList';
 import type { RepairTarget } from '../../components/feed/repairTarget';
 import { ScoreBar } from '../../components/feed/ScoreBar';
-import { Box, Button, EmptyState, IconButton, pageStyles, Screen, Surface } from '../../components/ui';
+import {
+  Box,
+  Button,
+  EmptyState,
+  IconButton,
+  pageStyles,
+  Screen,
+  Surface,
+  useStableHandler,
+} from '../../components/ui';
 import { nextToReview } from '../../engine/repair';
 import type { GameReplay } from '../../engine/replay';
 import { useRepairs } from '../../hooks/useRepairs';
-import { useStableHandler } from '../../hooks/useStableHandler';
 import { t } from '../../i18n';
 import { canEdit } from '../../types/account';
 import type { ScreenProps } from '../../types/navigation';

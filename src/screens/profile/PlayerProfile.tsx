@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { SwipeArea } from '../../components/profile/SwipeArea';
-import { IconButton, Screen } from '../../components/ui';
+import { IconButton, Screen, useStableHandler } from '../../components/ui';
 import { t } from '../../i18n';
 import { canEdit } from '../../types/account';
 import type { Player } from '../../types/records';
@@ -25,12 +25,11 @@ export function PlayerProfile({ player, view, onTurnTo }: PlayerProfileProps): R
     return neighbour && (() => onTurnTo(neighbour.id));
   };
   const neighbours = { onPrevious: turn(-1), onNext: turn(1) };
+  const handleEdit = useStableHandler(() =>
+    navigation.navigate('EditPlayer', { teamId: team.id, playerId: player.id }),
+  );
   const editButton = canEdit(role) && (
-    <IconButton
-      icon="create-outline"
-      label={t('profile.edit')}
-      onPress={() => navigation.navigate('EditPlayer', { teamId: team.id, playerId: player.id })}
-    />
+    <IconButton icon="create-outline" label={t('profile.edit')} onPress={handleEdit} />
   );
 
   return (

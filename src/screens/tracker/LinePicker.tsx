@@ -8,7 +8,7 @@ import { LineShortcuts } from '../../components/tracker/LineShortcuts';
 import { NextPointBar } from '../../components/tracker/NextPointBar';
 import { RatioCount } from '../../components/tracker/RatioCount';
 import { TagChips } from '../../components/tracker/TagChips';
-import { Box, Button, Notice, Surface } from '../../components/ui';
+import { Box, Button, Notice, Surface, useStableHandler } from '../../components/ui';
 import { isValidLine } from '../../engine/lines';
 import { otherMajority } from '../../engine/mixed';
 import { lastLoggedAt, type GameReplay } from '../../engine/replay';
@@ -37,7 +37,7 @@ export function LinePicker({
 }: LinePickerProps): ReactElement {
   const navigation = useNavigation();
   const feedback = useFeedback();
-  const askToEnd = useEndGame(replay);
+  const askToEnd = useStableHandler(useEndGame(replay));
   const { startPoint, toggleTag } = useTracking(replay.game.id);
   const { call, line, roster, size, ratio, loads, toggle, clear, fill, callUnit } = useLineCall(
     replay,
@@ -51,11 +51,11 @@ export function LinePicker({
 
   useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [pointCount]);
 
-  const handleStart = (): void => {
+  const handleStart = useStableHandler(() => {
     feedback.turnPage();
     startPoint(call);
     onChange(() => ({}));
-  };
+  });
 
   return (
     <>
@@ -83,7 +83,7 @@ export function LinePicker({
           <NextPointBar
             isOnOffense={call.startedOnOffense}
             ratio={ratio}
-            countdownFrom={replay.current ? null : lastLoggedAt(replay)}
+            countdownFrom={last && (replay.current ? null : lastLoggedAt(replay))}
             onSwitchSide={() => onChange((now) => ({ ...now, startedOnOffense: !call.startedOnOffense }))}
             onSwitchRatio={() =>
               onChange((now) => ({ ...now, majority: call.majority && otherMajority(call.majority) }))

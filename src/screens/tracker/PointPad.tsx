@@ -8,7 +8,7 @@ import { SideKeys } from '../../components/tracker/SideKeys';
 import { TagChips } from '../../components/tracker/TagChips';
 import { Box } from '../../components/ui';
 import { THEMES, TRACKER_TARGET } from '../../config/theme';
-import { canLog, type PointOutcome } from '../../engine/point';
+import type { PointOutcome } from '../../engine/point';
 import { t } from '../../i18n';
 import { playerName, playText } from '../../i18n/playText';
 import type { PlayerRef } from '../../types/records';

@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Layer } from '../../components/tracker/Layer';
 import { ScoreBar } from '../../components/tracker/ScoreBar';
-import { Box, Button, EmptyState } from '../../components/ui';
+import { Box, Button, EmptyState, useStableHandler } from '../../components/ui';
 import { ACTION_RULES } from '../../engine/legality';
 import { nextCall, previewPoint } from '../../engine/lines';
 import { isUndoAmbiguous, receivesPull } from '../../engine/replay';
 import { useGameCommands, type LiveGame } from '../../hooks/useGames';
-import { useStableHandler } from '../../hooks/useStableHandler';
 import { useStayAwake } from '../../hooks/useStayAwake';
 import { useDeviceId, useTracking } from '../../hooks/useTracking';
 import { t } from '../../i18n';
@@ -22,7 +21,7 @@ import type { CallChanges } from './useLineCall';
 
 const styles = StyleSheet.create({ column: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' } });
 
-interface TrackerProps {
+export interface TrackerProps {
   live: LiveGame;
   view: TeamView;
 }
@@ -46,10 +45,10 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
     ? current.outcome.possession === 'us'
     : (callChanges.startedOnOffense ?? receivesPull(replay));
 
-  const handlePlays = (): void => {
+  const handlePlays = useStableHandler(() => {
     setSheet(null);
     navigation.navigate('Feed', { gameId });
-  };
+  });
   const handleFix = useStableHandler(() => (hasPlayerToFix ? setSheet('fix') : handlePlays()));
   const handleSubstitute = useStableHandler(() => setSheet('substitute'));
   const handleUndo = useStableHandler(() => {

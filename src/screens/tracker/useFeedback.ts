@@ -1,7 +1,7 @@
 import { useTapShield } from '../../components/ui';
 import { useHaptics } from '../../hooks/useSettings';
 
-export interface Feedback {
+interface Feedback {
   tap: () => void;
   /** For a tap that replaces the buttons under the thumb. */
   turnPage: () => void;

@@ -3,7 +3,7 @@ import xor from 'lodash/xor';
 import { fillLine, lastLine, nextCall, workloads, type LineCall, type LineRules } from '../../engine/lines';
 import { ratioFor } from '../../engine/mixed';
 import type { GameReplay } from '../../engine/replay';
-import { useStableHandler } from '../../hooks/useStableHandler';
+import { useStableHandler } from '../../components/ui';
 import type { Player } from '../../types/records';
 
 /** What the user has changed of the next point's call. The rest follows from the game. */
@@ -14,7 +14,7 @@ export interface CallState {
   onChange: (change: (changes: CallChanges) => CallChanges) => void;
 }
 
-export interface LineCalling extends LineRules {
+interface LineCalling extends LineRules {
   call: LineCall;
   line: Player[];
   /** The active players, the likeliest first. The order holds while the line is picked. */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { Question } from '../../components/tracker/PlayKeys';
 import { ACTION_RULES } from '../../engine/legality';
-import { useStableHandler } from '../../hooks/useStableHandler';
+import { useStableHandler } from '../../components/ui';
 import { useTracking, type Tracking } from '../../hooks/useTracking';
 import type { ActionType, PlayerRef, Tag } from '../../types/records';
 import { useFeedback } from './useFeedback';
 
-export interface PointTaps {
+interface PointTaps {
   question: Question | null;
   ask: (question: Question) => void;
   play: (type: ActionType, playerId?: PlayerRef) => void;

@@ -14,7 +14,7 @@ export function connectAdmin(host: string, appPort: number): void {
   const ports = emulatorPorts(appPort);
   process.env.METADATA_SERVER_DETECTION = 'none';
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${host}:${ports.auth}`;
-  process.env.FIRESTORE_EMULATOR_HOST = `${host}:${ports.firestore}`;
+  process.env.FIRESTORE_EMULATOR_HOST = `${host}:${ports.firestoreDirect}`;
   if (getApps().length === 0) initializeApp({ projectId: DEMO_PROJECT_ID });
 }
 

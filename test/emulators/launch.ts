@@ -4,6 +4,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'no
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DEMO_PROJECT_ID, emulatorPorts } from '../../dev/ports';
+import { takeTurns } from './takeTurns';
 
 export const ROOT = path.resolve(__dirname, '../..');
 
@@ -29,7 +30,7 @@ function writeConfig(appPort: number, host: string): string {
   const file = path.join(ROOT, `.firebase.${appPort}.json`);
   const emulators = {
     auth: { host, port: ports.auth },
-    firestore: { host, port: ports.firestore, websocketPort: appPort + 4 },
+    firestore: { host: '127.0.0.1', port: ports.firestoreDirect, websocketPort: appPort + 4 },
     functions: { host, port: ports.functions },
     hub: { host: '127.0.0.1', port: appPort + 5 },
     logging: { host: '127.0.0.1', port: appPort + 6 },
@@ -50,6 +51,8 @@ export async function launchEmulators({
   dataDir,
 }: LaunchOptions): Promise<() => Promise<void>> {
   execFileSync('npm', ['run', '-s', 'build', '-w', 'functions'], { cwd: ROOT, stdio: 'inherit' });
+  const { firestore, firestoreDirect } = emulatorPorts(appPort);
+  const stopProxy = await takeTurns(host, firestore, firestoreDirect);
   const config = writeConfig(appPort, host);
   // The CLI finds its hub through a file in the temp folder, which two runs must not share.
   const scratch = mkdtempSync(path.join(tmpdir(), 'brickmark-'));
@@ -67,6 +70,7 @@ export async function launchEmulators({
   });
   let output = '';
   const closed = once(cli, 'close').finally(() => {
+    stopProxy();
     rmSync(config, { force: true });
     rmSync(scratch, { recursive: true, force: true });
   });

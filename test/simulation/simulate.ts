@@ -116,11 +116,15 @@ export async function simulate(seed: number, world: World) {
     (skewMs, at) => new SyncedDevice(`device-${at}`, clock, connect, { userId, skewMs, newId: dice.uuid }),
   );
   for (const device of devices) await device.launch();
+  const untilAll = async (holds: (device: SyncedDevice) => boolean) => {
+    for (let round = 0; !devices.every(holds); round += 1) {
+      if (round === MAX_ROUNDS) throw new Error(`Not true of every device: ${holds}`);
+      await world.pass(250);
+    }
+  };
+  await untilAll(({ sync }) => sync.knowsTeams);
   const team = foundTeam(dice.pick(devices));
-  for (let round = 0; devices.some(({ store }) => store.games.length === 0); round += 1) {
-    if (round === MAX_ROUNDS) throw new Error('The new team did not reach every device');
-    await world.pass(250);
-  }
+  await untilAll(({ store }) => store.games.length > 0);
 
   for (let step = 0; step < STEPS; step += 1) {
     const device = dice.pick(devices);

@@ -8,7 +8,7 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/
 import { DEMO_PROJECT_ID } from '../../../dev/ports';
 import { HOST, PORTS } from '../../emulators/address';
 
-process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${PORTS.firestore}`;
+process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${PORTS.firestoreDirect}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${HOST}:${PORTS.auth}`;
 
 // Calls go through the client SDK. The Admin SDK only arranges and inspects what is stored.

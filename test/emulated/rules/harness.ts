@@ -24,7 +24,7 @@ export function setUpRules() {
       projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
       firestore: {
         host: HOST,
-        port: PORTS.firestore,
+        port: PORTS.firestoreDirect,
         rules: readFileSync(join(ROOT, 'firestore.rules'), 'utf8'),
       },
     });

@@ -27,7 +27,6 @@ import { createCloudService } from '../../../src/services/firebase/cloud';
 import { createServerService } from '../../../src/services/firebase/server';
 import { KINDS } from '../../../src/types/records';
 import { APP_PORT, HOST, PORTS } from '../../emulators/address';
-import { takeTurns } from '../../emulators/takeTurns';
 import { simulate } from '../../simulation/simulate';
 import { FakeClock } from '../../support/fakeDevice';
 
@@ -35,7 +34,6 @@ const SEEDS = Array.from({ length: Number(process.env.EMULATED_SEEDS ?? 3) }, (_
 
 const startTimer = setTimeout;
 Object.assign(globalThis, {
-  fetch: takeTurns(fetch),
   XMLHttpRequest,
   // Each closed stream leaves a timer running, which would keep Jest from exiting.
   setTimeout: (...args) => startTimer(...args).unref(),

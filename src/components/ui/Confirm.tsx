@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { t } from '../../i18n';
 import { Button } from './Button';
 import { Box, Surface, Text } from './restyle';
+import { runWaiting, useToast } from './Toast';
 
 interface Question {
   title: string;
@@ -22,10 +23,11 @@ export function useConfirm(): (question: Question) => void {
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [question, setQuestion] = useState<Question | null>(null);
+  const toast = useToast();
   const handleCancel = (): void => setQuestion(null);
   const handleConfirm = (): void => {
     setQuestion(null);
-    question?.onConfirm();
+    runWaiting(question?.onConfirm, toast);
   };
   return (
     <ConfirmContext value={setQuestion}>

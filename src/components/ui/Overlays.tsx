@@ -8,11 +8,11 @@ import { ToastProvider } from './Toast';
 export function Overlays({ children }: { children: ReactNode }): ReactElement {
   return (
     <TapShieldProvider>
-      <ConfirmProvider>
-        <ToastProvider>
+      <ToastProvider>
+        <ConfirmProvider>
           <SheetHost>{children}</SheetHost>
-        </ToastProvider>
-      </ConfirmProvider>
+        </ConfirmProvider>
+      </ToastProvider>
     </TapShieldProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TARGET } from '../../config/theme';
+import { t } from '../../i18n';
 import { pageStyles } from './layout';
 import type { NoticeAction } from './Notice';
 import { Press } from './Press';
@@ -25,6 +26,15 @@ export function useToast(): (toast: ToastContent) => void {
   return useContext(ToastContext);
 }
 
+/** Runs an action that has waited for the user, and says so if its subject or their role went meanwhile. */
+export function runWaiting(action: (() => void) | undefined, toast: (toast: ToastContent) => void): void {
+  try {
+    action?.();
+  } catch {
+    toast({ message: t('common.tooLate') });
+  }
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const insets = useSafeAreaInsets();
@@ -38,7 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const handleAction = (): void => {
     setToast(null);
-    toast?.action?.onPress();
+    runWaiting(toast?.action?.onPress, setToast);
   };
 
   return (

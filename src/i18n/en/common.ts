@@ -27,6 +27,7 @@ export const common = {
   discardMessage: 'What you entered here has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  tooLate: 'That can no longer be done. Nothing was changed.',
   crash: {
     title: 'Something went wrong',
     message: 'This screen stopped working. Everything you logged is still saved.',

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
 import { gameKey } from '../store/ledger';
+import { discardBlockedWork } from '../sync/access';
 import type { SyncFailure, SyncState } from '../types/views';
 import { useStoreValue } from './useStoreValue';
 
@@ -30,6 +31,11 @@ export function useGameUpload(gameId: string): GameUpload {
 export function useRetrySync(): () => void {
   const { sync } = useSession();
   return () => void sync.retry();
+}
+
+export function useDiscardBlockedWork(): () => void {
+  const { store } = useSession();
+  return () => discardBlockedWork(store);
 }
 
 /** How far a first sync has come, from 0 to 1, or null when none is under way. */

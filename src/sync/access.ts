@@ -8,6 +8,7 @@ import {
   type Notes,
 } from '../store/ledger';
 import type { Store } from '../store/store';
+import { canEdit } from '../types/account';
 
 export function noteTeam(store: Store, teamId: string, notes: Notes): void {
   const key = teamKey(teamId);
@@ -39,4 +40,14 @@ export async function dropTeam(store: Store, teamId: string): Promise<void> {
         store.put(withEntries({ ...emptyLedger(key, teamId), notes: ledger.notes }, unsentEntries(ledger)));
     });
   }
+}
+
+/** Gives up the unsent work for teams that the user can no longer edit. A viewer gets the cloud's copy back. */
+export function discardBlockedWork(store: Store): void {
+  const blocked = [...store.summaries].filter(([, { teamId, unsent }]) => {
+    const role = store.roleIn(teamId);
+    return !role || (!canEdit(role) && unsent > 0);
+  });
+  if (blocked.some(([, { teamId }]) => store.roleIn(teamId))) store.cursors.forgetAll();
+  for (const [key] of blocked) store.forget(key);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Notice, ProgressBar, useConfirm } from '../../components/ui';
-import { useRetrySync, useSyncStatus } from '../../hooks/useSync';
+import { useDiscardBlockedWork, useRetrySync, useSyncStatus } from '../../hooks/useSync';
 import { t } from '../../i18n';
 
 export function FirstSyncProgress({ progress }: { progress: number }): ReactElement {
@@ -20,6 +20,7 @@ export function FirstSyncProgress({ progress }: { progress: number }): ReactElem
 export function SyncNotice(): ReactElement | null {
   const { isOnline, isSessionExpired, failure, hasUnreadable, signInAgain } = useSyncStatus();
   const retry = useRetrySync();
+  const discard = useDiscardBlockedWork();
   const confirm = useConfirm();
   const handleSignIn = (): void =>
     confirm({
@@ -27,6 +28,14 @@ export function SyncNotice(): ReactElement | null {
       message: t('sync.signInMessage'),
       confirmLabel: t('sync.signIn'),
       onConfirm: signInAgain,
+    });
+  const handleDiscard = (): void =>
+    confirm({
+      title: t('sync.discardTitle'),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+      onConfirm: discard,
     });
 
   if (isSessionExpired && isOnline) {
@@ -38,9 +47,11 @@ export function SyncNotice(): ReactElement | null {
       />
     );
   }
-  if (hasUnreadable) return <Notice tone="danger" message={t('sync.unreadable')} />;
   if (!isOnline) return <Notice tone="accent" icon="cloud-offline-outline" message={t('sync.offline')} />;
-  if (!failure) return null;
-  const action = failure === 'notEditor' ? undefined : { label: t('common.retry'), onPress: retry };
+  if (!failure) return hasUnreadable ? <Notice tone="danger" message={t('sync.unreadable')} /> : null;
+  const action =
+    failure === 'notEditor'
+      ? { label: t('common.discard'), onPress: handleDiscard }
+      : { label: t('common.retry'), onPress: retry };
   return <Notice tone="danger" message={t(`sync.failure.${failure}`)} action={action} />;
 }

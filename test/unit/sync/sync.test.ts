@@ -5,6 +5,7 @@ import { createTeam } from '../../../src/store/commands/teams';
 import { logPlay } from '../../../src/store/commands/tracking';
 import { gameKey, teamKey } from '../../../src/store/ledger';
 import { teamViewOf } from '../../../src/store/views';
+import { discardBlockedWork } from '../../../src/sync/access';
 import { TeamBuilder } from '../../support/builders';
 import { FakeConnection, FakeServer } from '../../support/fakeCloud';
 import { FakeClock } from '../../support/fakeDevice';
@@ -180,6 +181,28 @@ test('a removed member keeps only their unsent work, which uploads once they edi
   server.setRole(team.id, 'helper', 'editor');
   await clock.advance(1000);
   expect(server.records('actions').map(({ type }) => type)).toEqual(['pass', 'stall']);
+});
+
+test.each([
+  [null, []],
+  ['viewer', ['pass']],
+])('with role %s, blocked work can be discarded, and another team’s is kept', async (role, types) => {
+  const phone = await device('helper');
+  await phone.setOnline(false);
+  await run(phone, logPlay, 'stall');
+  const own = createTeam(phone.store, { name: 'Own', division: 'open', seasonStartMonth: 1 });
+  const localGame = createGame(phone.store, own.id, game, false);
+  server.setRole(team.id, 'helper', role);
+  await phone.setOnline(true);
+  await clock.advance(600_000);
+  expect(phone.sync.failureOf(key)).toBe('notEditor');
+
+  discardBlockedWork(phone.store);
+  await clock.advance(60_000);
+  const held = await recordsOn(phone.store);
+  expect(Object.values(held).flatMap(({ type }) => type ?? [])).toEqual(types);
+  expect([phone.unsent, phone.sync.failureOf(key)]).toEqual([1, null]);
+  expect(held).toHaveProperty([`games/${localGame.id}`]);
 });
 
 test('a game that became unreadable comes back from the cloud', async () => {

@@ -12,7 +12,7 @@ const SIGNED_OUT_PATHS = {
   OpenLink: 'open-link',
 } satisfies PathConfigMap<Routes>;
 
-const SIGNED_IN_PATHS = {
+export const SIGNED_IN_PATHS = {
   Tabs: { screens: { Teams: 'teams', Games: 'games', Settings: 'settings' } },
   NewTeam: 'new-team',
   JoinTeam: 'join',

@@ -1,9 +1,9 @@
 // Opens every screen and checks it with axe. With SCREENSHOTS=folder it also saves a picture of each,
-// and an owner walks them in every theme at every size.
+// and each role walks them in every theme at every size.
 import AxeBuilder from '@axe-core/playwright';
 import { randomUUID } from 'node:crypto';
 import { generateTeam } from '../../dev/demo/team';
-import { expect, seed, test } from './support/fixtures';
+import { expect, newUser, seed, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
 const SCREENSHOTS = process.env.SCREENSHOTS;
@@ -12,14 +12,10 @@ const SIZES = [
   [390, 844],
   [1280, 800],
 ];
-const WALKS = [
-  ['editor', 'Dark', SIZES[1]],
-  ['viewer', 'Sunlight', SIZES[2]],
-].concat(
-  SCREENSHOTS
-    ? ['Standard', 'Dark', 'Sunlight'].flatMap((theme) => SIZES.map((size) => ['owner', theme, size]))
-    : [['owner', 'Standard', SIZES[0]]],
-);
+const ROLES = ['owner', 'editor', 'viewer'];
+const THEMES = ['Standard', 'Dark', 'Sunlight'];
+const LOOKS = THEMES.flatMap((theme) => SIZES.map((size) => [theme, size]));
+const looksFor = (at: number) => (SCREENSHOTS ? LOOKS : [[THEMES[at], SIZES[at]]]);
 
 /** A team whose last game is in its final point. */
 function teamInPlay() {
@@ -77,6 +73,21 @@ function stopsFor(role: string) {
   ];
 }
 
+/** From an account with nothing in it, through each empty state. */
+const NEW_OWNER_STOPS = [
+  ['no-team-games', 'Games'],
+  ['no-teams', 'Teams'],
+  ['no-players', 'Create your first team', ['Team name', 'Riverside'], 'Create team', 'Riverside, Owner'],
+  ['no-games', 'Back', 'Games'],
+  ['no-line', 'New game', ['Opponent', 'Sawmill'], 'Start game'],
+  ['no-plays', 'Plays'],
+  ['one-player', 'Back', 'Add player', ['Name', 'Ana'], ['Jersey number', '1'], 'Save'],
+  ['no-points', 'End game', 'End game'],
+  ['no-sessions', 'Back', 'Teams', 'Riverside, Owner', 'Attendance'],
+  ['no-stats', 'Back', 'Team stats'],
+  ['no-history', 'Back', /^1.*Ana/],
+];
+
 async function act(phone: Phone, step) {
   if (Array.isArray(step)) return phone.fill(...step);
   const within = (await phone.dialog.isVisible()) ? phone.dialog : phone.page;
@@ -85,35 +96,50 @@ async function act(phone: Phone, step) {
   if (within !== phone.page) await expect(phone.dialog).toBeHidden();
 }
 
-for (const [role, theme, [width, height]] of WALKS) {
-  test(`every screen is accessible and fits, for the ${role} in ${theme} at ${width}×${height}`, async ({
-    launch,
-  }) => {
-    test.setTimeout(300_000);
-    const phone = await launch((await seed({ records: teamInPlay() }))[role], {
-      viewport: { width, height },
-    });
-    await phone.tab('Settings');
-    await phone.choose(theme);
-    const faults = [];
-    for (const [name, ...steps] of stopsFor(role)) {
-      for (const step of steps) await act(phone, step);
-      if (!name) continue;
-      await phone.page.waitForTimeout(SCREENSHOTS ? 600 : 200);
-      if (SCREENSHOTS)
-        await phone.page.screenshot({ path: `${SCREENSHOTS}/${role}-${theme}-${width}/${name}.png` });
-      const { violations } = await new AxeBuilder({ page: phone.page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
-      for (const { id, impact, nodes } of violations) {
-        if (impact === 'serious' || impact === 'critical')
-          faults.push(`${name}: ${id} at ${nodes[0].html.slice(0, 160)}`);
-      }
-      if (await phone.page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
-        faults.push(`${name}: too wide`);
-      if (/NaN|undefined|\{\{/.test(await phone.page.innerText('body'))) faults.push(`${name}: a raw value`);
+async function walk(phone: Phone, walker: string, theme: string, stops) {
+  test.setTimeout(300_000);
+  const { width } = phone.page.viewportSize();
+  await phone.tab('Settings');
+  await phone.choose(theme);
+  const faults = [];
+  for (const [name, ...steps] of stops) {
+    for (const step of steps) await act(phone, step);
+    if (!name) continue;
+    await phone.page.waitForTimeout(SCREENSHOTS ? 600 : 200);
+    if (SCREENSHOTS)
+      await phone.page.screenshot({ path: `${SCREENSHOTS}/${walker}-${theme}-${width}/${name}.png` });
+    const { violations } = await new AxeBuilder({ page: phone.page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    for (const { id, impact, nodes } of violations) {
+      if (impact === 'serious' || impact === 'critical')
+        faults.push(`${name}: ${id} at ${nodes[0].html.slice(0, 160)}`);
     }
-    expect(faults).toEqual([]);
+    if (await phone.page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
+      faults.push(`${name}: too wide`);
+    if (/NaN|undefined|\{\{/.test(await phone.page.innerText('body'))) faults.push(`${name}: a raw value`);
+  }
+  expect(faults).toEqual([]);
+}
+
+const title = (walker, theme, [width, height]) =>
+  `every screen is accessible and fits, for the ${walker} in ${theme} at ${width}×${height}`;
+const sized = ([width, height]) => ({ viewport: { width, height } });
+
+for (const [at, role] of ROLES.entries()) {
+  for (const [theme, size] of looksFor(at)) {
+    test(title(role, theme, size), async ({ launch }) => {
+      const users = await seed({ records: teamInPlay() });
+      await walk(await launch(users[role], sized(size)), role, theme, stopsFor(role));
+    });
+  }
+}
+
+for (const [theme, size] of looksFor(0)) {
+  test(title('newcomer', theme, size), async ({ launch }) => {
+    const phone = await launch(await newUser(), sized(size));
+    await phone.setOffline(true);
+    await walk(phone, 'newcomer', theme, NEW_OWNER_STOPS);
   });
 }

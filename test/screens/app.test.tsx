@@ -1,71 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { randomUUID } from 'node:crypto';
 import { StyleSheet } from 'react-native';
-import { App } from '../../App';
 import { TeamRow } from '../../src/components/teams/TeamRow';
-import { DeviceStore } from '../../src/store/device';
-import { pointsTo, TeamBuilder } from '../support/builders';
-import { storeWith } from '../support/stores';
+import { launch, layOut, shown, tap } from './launch';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: async () => undefined,
-}));
-jest.mock('expo-linking', () => ({
-  createURL: () => 'brickmark:///',
-  getLinkingURL: () => null,
-  clearInitialURL: () => undefined,
-  addEventListener: () => ({ remove: () => undefined }),
-}));
 jest.mock('../../src/components/teams/TeamRow', () => ({ TeamRow: jest.fn() }));
 
 const { TeamRow: RealTeamRow } = jest.requireActual('../../src/components/teams/TeamRow');
 beforeEach(() => TeamRow.mockImplementation(RealTeamRow));
-
-const never = () => () => undefined;
-
-/** Launches the whole app with no network, on a device that has synced a team. */
-async function launch({ isSignedIn = true, haptics = true } = {}) {
-  const team = new TeamBuilder();
-  team.game([...pointsTo(2, 1), 'D'], { gameTo: 3 });
-  const store = await storeWith(team);
-  const { storage, clock } = store.env;
-  const device = await DeviceStore.open(storage, clock, () => 'phone');
-  const lastUser = isSignedIn
-    ? { id: 'owner', email: 'owner@brickmark.test', displayName: 'Robin', createdAt: 0 }
-    : null;
-  device.update({ lastUser, settings: { ...device.state.settings, haptics } });
-  await store.flush();
-  const services = {
-    storage,
-    clock,
-    newId: randomUUID,
-    auth: { watchUser: never, isSignInLink: () => false },
-    connectivity: { watchOnline: never, watchForeground: never },
-    windowLock: { claim: never },
-    haptics: { play: jest.fn() },
-  };
-  render(<App getServices={() => services} />);
-  return services;
-}
-
-const shown = async (text) =>
-  expect((await screen.findAllByText(text, {}, { timeout: 20_000 }))[0]).toBeOnTheScreen();
-
-/** Jest has no layout pass, and some views wait for theirs. */
-function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 375, height: 600 } };
-  for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout))
-    fireEvent(view, 'layout', { nativeEvent, persist: () => undefined });
-}
-
-async function tap(...labels) {
-  for (const label of labels) {
-    const found = await screen.findAllByLabelText(label, {}, { timeout: 20_000 });
-    await act(async () => fireEvent.press(found.at(-1)));
-  }
-}
 
 test('sign-in renders and leads to creating an account', async () => {
   await launch({ isSignedIn: false });
@@ -113,7 +55,10 @@ test('at the largest text size, what a tracker button says still fits its 64 pt;
   const heights = ['2 Ben', 'Goal, 2 Ben', 'They turned it', 'Their Callahan', 'Undo'].map((label) =>
     screen
       .getByLabelText(label)
-      .findAll((node) => node.type === 'Text')
+      .findAll(
+        (node) =>
+          node.type === 'Text' && !node.props.accessibilityElementsHidden && !node.props['aria-hidden'],
+      )
       .reduce((total, text) => total + tallest(text), 0),
   );
   expect(Math.min(...heights)).toBeGreaterThan(0);

@@ -5,3 +5,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: async () => undefined,
+}));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'brickmark:///',
+  getLinkingURL: jest.fn(),
+  clearInitialURL: () => undefined,
+  addEventListener: () => ({ remove: () => undefined }),
+}));

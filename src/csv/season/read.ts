@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import { nameOrder } from '../../utils/nameOrder';
 import { readStarts } from './dates';
 import { readEvents, type SeasonEvent } from './events';
 import { readSeasonTable } from './format';
@@ -53,7 +54,7 @@ export function namesIn(games: readonly SeasonGame[]): string[] {
       if (receiver) names.add(receiver);
     }
   }
-  return [...names].sort(new Intl.Collator().compare);
+  return sortBy([...names], nameOrder);
 }
 
 function groupByGame(events: SeasonEvent[], dateOrder: DateOrder | undefined): GameRows[] {

@@ -1,25 +1,22 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native';
 import type { GameReplay } from '../../engine/replay';
 import type { PlayersById } from '../../types/views';
 import { Box, pageStyles } from '../ui';
 import { feedItems } from './feedItems';
-import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedSlice } from './feedLayout';
+import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedCell } from './feedLayout';
 import { FeedRow } from './FeedRow';
 import type { FeedControls } from './repairTarget';
-
-declare module 'react-native' {
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- It must match the declaration that it adds to.
-  interface FlatListProps<ItemT> {
-    /** Renders only the cells whose item changed. React Native's types leave it out. */
-    strictMode?: boolean;
-  }
-}
 
 /** A reader this near the end is following the game. */
 const FOLLOW_WITHIN = 60;
 
 const CONTENT_STYLE = [pageStyles.content, { paddingBottom: POINT_GAP }];
+
+/** A row has its exact height, so it needs no view around it to be measured by. */
+function BareCell({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
 
 interface FeedListProps {
   replay: GameReplay;
@@ -45,7 +42,7 @@ function SizedList({
     return { focus, isUnderWay, top };
   });
   const [initialIndex, setInitialIndex] = useState(opened.top);
-  const list = useRef<FlatList<FeedSlice>>(null);
+  const list = useRef<FlatList<FeedCell>>(null);
   const scrolled = useRef(0);
   const contentHeight = useRef(Infinity);
 
@@ -71,8 +68,8 @@ function SizedList({
     contentHeight.current = grown;
   };
 
-  const renderCell: ListRenderItem<FeedSlice> = ({ item: slice }) => (
-    <FeedRow {...slice} players={players} controls={controls} />
+  const renderCell: ListRenderItem<FeedCell> = ({ item: { item, length, isLast } }) => (
+    <FeedRow item={item} height={length} isLast={isLast} players={players} controls={controls} />
   );
 
   return (
@@ -81,15 +78,15 @@ function SizedList({
       testID="feed"
       // A viewer's rows take no focus, and a keyboard must still be able to scroll them.
       tabIndex={controls ? undefined : 0}
-      data={cells.map(({ slice }) => slice)}
-      strictMode
+      data={cells}
       keyExtractor={({ item }) => item.key}
       renderItem={renderCell}
-      getItemLayout={(_, index) => cells[index] ?? { index, offset: 0, length: 0 }}
+      CellRendererComponent={BareCell}
+      getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
       initialScrollIndex={initialIndex}
-      initialNumToRender={12}
+      initialNumToRender={10}
       maxToRenderPerBatch={8}
-      windowSize={5}
+      windowSize={3}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       onContentSizeChange={handleContentSize}
       contentContainerStyle={CONTENT_STYLE}

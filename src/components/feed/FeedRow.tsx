@@ -5,7 +5,7 @@ import { scoreText } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
 import { Box, joinDetails, Surface, Text } from '../ui';
 import { looksTheSame, type FeedItem } from './feedItems';
-import { POINT_GAP, type FeedSlice } from './feedLayout';
+import { POINT_GAP } from './feedLayout';
 import { AddPlayRow, PlayRow } from './PlayRow';
 import { PointHeading } from './PointHeading';
 import type { FeedControls, RepairTarget } from './repairTarget';
@@ -67,7 +67,10 @@ function Content({ item, players, controls }: ContentProps): ReactElement {
   }
 }
 
-type FeedRowProps = ContentProps & FeedSlice;
+interface FeedRowProps extends ContentProps {
+  height: number;
+  isLast: boolean;
+}
 
 function Slice({ height, isLast, item, players, controls }: FeedRowProps): ReactElement {
   const content = <Content item={item} players={players} controls={controls} />;

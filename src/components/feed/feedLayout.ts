@@ -18,18 +18,13 @@ const HEIGHTS: Record<FeedItem['kind'], number> = {
   half: POINT_GAP + 28,
 };
 
-export interface FeedSlice {
+export interface FeedCell {
   item: FeedItem;
-  height: number;
-  /** The last row of its point's card. */
-  isLast: boolean;
-}
-
-interface FeedCell {
-  slice: FeedSlice;
   index: number;
   offset: number;
   length: number;
+  /** The last row of its point's card. */
+  isLast: boolean;
 }
 
 function extraLines(item: FeedItem): number {
@@ -39,24 +34,19 @@ function extraLines(item: FeedItem): number {
   return [point.lineup.length > 0, point.subs.length > 0, hasPull(point)].filter(Boolean).length;
 }
 
-const slices = new WeakMap<FeedItem, FeedSlice>();
-
-/** The same object for as long as it holds, since the list renders a cell again whenever its object is replaced. */
-function sliceOf(item: FeedItem, height: number, isLast: boolean): FeedSlice {
-  const known = slices.get(item);
-  const slice = known?.height === height && known.isLast === isLast ? known : { item, height, isLast };
-  slices.set(item, slice);
-  return slice;
-}
-
 export function layOut(items: readonly FeedItem[], fontScale: number): FeedCell[] {
   let end = 0;
   return items.map((item, index) => {
     const length = Math.ceil((HEIGHTS[item.kind] + CAPTION_LINE * extraLines(item)) * Math.max(1, fontScale));
     const next = items[index + 1];
     end += length;
-    const isLast = next?.pointId !== item.pointId || next.kind === 'half';
-    return { slice: sliceOf(item, length, isLast), index, offset: end - length, length };
+    return {
+      item,
+      index,
+      offset: end - length,
+      length,
+      isLast: next?.pointId !== item.pointId || next.kind === 'half',
+    };
   });
 }
 
@@ -77,8 +67,8 @@ export function topForPoint(
   pointId: string | undefined,
   height: number,
 ): number | undefined {
-  const [heading, ...rows] = cells.filter(({ slice }) => slice.item.pointId === pointId);
+  const [heading, ...rows] = cells.filter(({ item }) => item.pointId === pointId);
   if (!heading) return undefined;
-  const problem = rows.find(({ slice }) => ['rivals', 'flag', 'unfinished'].includes(slice.item.kind));
+  const problem = rows.find(({ item }) => ['rivals', 'flag', 'unfinished'].includes(item.kind));
   return Math.min(Math.max(heading.index, topToShow(cells, problem, height)), topForEnd(cells, height));
 }

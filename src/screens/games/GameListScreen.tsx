@@ -98,7 +98,7 @@ export function GameListScreen(): ReactElement {
         data={games}
         keyExtractor={({ summary }) => summary.game.id}
         renderItem={renderGame}
-        initialNumToRender={8}
+        initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={pageStyles.content}
         ListHeaderComponent={header}

@@ -108,6 +108,20 @@ test('a team made offline gets its code on reconnecting, to copy, share and repl
   await expect(phone.button('Pat Newcomer, Owner')).toBeVisible();
 });
 
+test('an editor who is demoted behind a question is told that it is too late', async ({ launch }) => {
+  const team = new TeamBuilder();
+  team.game(['O A>B goal:B>C']);
+  const { editor } = await seed(team);
+  const phone = await launch(editor);
+  await phone.tap(/^vs Ironwood/, 'End game');
+  await getFirestore().doc(`memberships/${team.id}_${editor.id}`).update({ role: 'viewer' });
+  await expect(phone.text('Not available to you')).toBeVisible();
+  await phone.tapInDialog('End game');
+  await expect(phone.role('status')).toContainText('That can no longer be done');
+  await phone.tap('Back');
+  await expect(phone.button(/^vs Ironwood, Live/)).toBeVisible();
+});
+
 test('a removed editor loses the team, and their unsent work uploads once they edit again', async ({
   launch,
 }) => {

@@ -131,6 +131,24 @@ test('Undo walks back across the game’s end and a point’s, and takes their C
   await expectLastPlay(phone, 'Ana to Ben');
 });
 
+test('Back from the recap of a game that just ended skips the tracker, however it was reached', async ({
+  launch,
+}) => {
+  const { phone, game } = await openTracker(launch, ['O A>B'], { gameTo: 1 });
+  await phone.tap(goal('C'));
+  await phone.tab('Players');
+  await phone.page.goBack();
+  await expect(phone.role('heading', 'Games')).toBeVisible();
+
+  await phone.tap(/^vs Ironwood/, 'Undo');
+  await expectLastPlay(phone, 'Ana to Ben');
+  await phone.open(`/games/${game.id}`);
+  await phone.tap('Plays', 'Go to the tracker', goal('D'));
+  await expect(phone.role('heading', 'Recap')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.role('heading', 'Teams')).toBeVisible();
+});
+
 test('the buttons are 64 pt, fit 375×667 under a status bar, and never move, even with long names', async ({
   launch,
 }) => {

@@ -119,7 +119,7 @@ export async function simulate(seed: number, world: World) {
   const untilAll = async (holds: (device: SyncedDevice) => boolean) => {
     for (let round = 0; !devices.every(holds); round += 1) {
       if (round === MAX_ROUNDS) throw new Error(`Not true of every device: ${holds}`);
-      await world.pass(250);
+      await world.pass(250 * (round + 1));
     }
   };
   await untilAll(({ sync }) => sync.knowsTeams);

@@ -42,12 +42,16 @@ export async function dropTeam(store: Store, teamId: string): Promise<void> {
   }
 }
 
-/** Gives up the unsent work for teams that the user can no longer edit. A viewer gets the cloud's copy back. */
+/**
+ * Gives up the uploads that wait on teams which the user can no longer edit. A viewer gets the cloud's copy back.
+ * A game that was never queued for upload stays.
+ */
 export function discardBlockedWork(store: Store): void {
-  const blocked = [...store.summaries].filter(([, { teamId, unsent }]) => {
-    const role = store.roleIn(teamId);
-    return !role || (!canEdit(role) && unsent > 0);
-  });
-  if (blocked.some(([, { teamId }]) => store.roleIn(teamId))) store.cursors.forgetAll();
-  for (const [key] of blocked) store.forget(key);
+  for (const [key, { teamId, unsent, localOnly }] of [...store.summaries]) {
+    const { role, playerId } = store.get(teamKey(teamId))?.notes ?? {};
+    if (unsent === 0 || localOnly || canEdit(role)) continue;
+    if (role) store.cursors.forgetAll();
+    store.forget(key);
+    if (role) noteTeam(store, teamId, { role, playerId });
+  }
 }

@@ -185,24 +185,32 @@ test('a removed member keeps only their unsent work, which uploads once they edi
 
 test.each([
   [null, []],
-  ['viewer', ['pass']],
-])('with role %s, blocked work can be discarded, and another team’s is kept', async (role, types) => {
+  ['viewer', ['Ana', 'pass']],
+])('with role %s, blocked uploads can be discarded, and other unsent work is kept', async (role, left) => {
   const phone = await device('helper');
   await phone.setOnline(false);
   await run(phone, logPlay, 'stall');
-  const own = createTeam(phone.store, { name: 'Own', division: 'open', seasonStartMonth: 1 });
-  const localGame = createGame(phone.store, own.id, game, false);
+  phone.store.edit(teamKey(team.id), (draft) =>
+    draft.update('players', team.records.players[0], { name: 'Anna' }),
+  );
+  const localGame = createGame(phone.store, team.id, game, false);
   server.setRole(team.id, 'helper', role);
   await phone.setOnline(true);
   await clock.advance(600_000);
   expect(phone.sync.failureOf(key)).toBe('notEditor');
 
+  const own = createTeam(phone.store, { name: 'Own', division: 'open', seasonStartMonth: 1 });
   discardBlockedWork(phone.store);
+  expect(phone.store.roleIn(team.id) ?? null).toBe(role);
   await clock.advance(60_000);
   const held = await recordsOn(phone.store);
-  expect(Object.values(held).flatMap(({ type }) => type ?? [])).toEqual(types);
+  expect(
+    Object.values(held)
+      .flatMap(({ type, number, name }) => (number === 1 ? name : (type ?? [])))
+      .sort(),
+  ).toEqual(left);
   expect([phone.unsent, phone.sync.failureOf(key)]).toEqual([1, null]);
-  expect(held).toHaveProperty([`games/${localGame.id}`]);
+  expect(Object.keys(held)).toEqual(expect.arrayContaining([`games/${localGame.id}`, `teams/${own.id}`]));
 });
 
 test('a game that became unreadable comes back from the cloud', async () => {

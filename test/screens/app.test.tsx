@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { StyleSheet } from 'react-native';
 import { TeamRow } from '../../src/components/teams/TeamRow';
@@ -42,6 +42,17 @@ test('a game is tracked to its recap and its plays, with the screen awake and ha
   expect(screen.getByText('Edit play', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(haptics.play.mock.calls.flat()).toEqual(['tap', 'tap', 'tap', 'score']);
+});
+
+test('a pull timer that was left running does not come back with Undo', async () => {
+  await launch();
+  await tap(/^vs Ironwood/, 'Pull', 'They turned it');
+  await waitFor(
+    () => expect(screen.queryByLabelText('Brick', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    { timeout: 10_000 },
+  );
+  await tap('Undo');
+  expect(screen.getByLabelText('Puller')).toBeOnTheScreen();
 });
 
 test('at the largest text size, what a tracker button says still fits its 64 pt; haptics can be off', async () => {

@@ -16,6 +16,8 @@ const hangSince = (startedAt: number): number | null => hangTime(Date.now() - st
 interface PullKeysProps {
   point: Point;
   players: PlayersById;
+  /** The point has a play, so a timer that was left running is dropped. */
+  isOver: boolean;
   isAskingPuller: boolean;
   onStart: () => void;
   onStop: (pull: Pick<Point, 'pullHangMs' | 'pullOutcome'>) => void;
@@ -26,12 +28,14 @@ interface PullKeysProps {
 export function PullKeys({
   point,
   players,
+  isOver,
   isAskingPuller,
   onStart,
   onStop,
   onAsk,
 }: PullKeysProps): ReactElement {
   const [timer, setTimer] = useState<{ pointId: string; startedAt: number } | null>(null);
+  if (isOver && timer) setTimer(null);
   const startedAt = timer?.pointId === point.id ? timer.startedAt : null;
   const { pullOutcome, pullHangMs, pullerId } = point;
 

@@ -76,6 +76,7 @@ export function PointPad({
           <PullKeys
             point={point}
             players={players}
+            isOver={!!last}
             isAskingPuller={question === 'puller'}
             onStart={taps.startPull}
             onStop={taps.stopPull}

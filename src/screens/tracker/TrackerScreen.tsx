@@ -1,4 +1,5 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { memo, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useAutoUpload } from '../../hooks/useTracking';
 import type { ScreenProps } from '../../types/navigation';
@@ -17,7 +18,8 @@ function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): null {
   const handOver = useEffectEvent(() => {
     hasHandedOver.current = true;
     queueUpload();
-    navigation.navigate('Recap', route.params, { pop: true });
+    const earlier = navigation.getState().routes.findLast(({ name }) => name === 'Recap');
+    navigation.navigate('Recap', route.params, { pop: isEqual(earlier?.params, route.params) });
   });
   const leave = useEffectEvent(() =>
     navigation.dispatch((state) => {

@@ -15,6 +15,7 @@ export const LOCAL_ONLY_ENV = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   NO_UPDATE_NOTIFIER: '1',
+  npm_config_offline: 'true',
 };
 
 interface LaunchOptions {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import type { GameSummary } from '../../engine/replay';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
@@ -7,6 +7,7 @@ import { Box, Text } from '../ui';
 
 /** The game as it stands, so that a repair's effect shows at once. */
 export function ScoreBar({ summary }: { summary: GameSummary }): ReactElement {
+  const status = useDeferredValue(summary.status);
   return (
     <Box testID="score-bar" flexDirection="row" alignItems="center" gap="m" paddingVertical="xs">
       <Text variant="figure" aria-live="polite">
@@ -15,7 +16,7 @@ export function ScoreBar({ summary }: { summary: GameSummary }): ReactElement {
       <Text color="textSoft" flex={1} numberOfLines={1}>
         {t('games.versus', { opponent: summary.game.opponent })}
       </Text>
-      <StatusBadge status={summary.status} />
+      <StatusBadge status={status} />
     </Box>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FeedList } from '../../components/feed/FeedList';
 import type { RepairTarget } from '../../components/feed/repairTarget';
 import { ScoreBar } from '../../components/feed/ScoreBar';
@@ -41,8 +41,10 @@ function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactEle
     [fixPlay, keepDeletedPoint],
   );
   const isEditor = canEdit(team.role);
-  const { points, current, status } = replay;
-  const toReview = nextToReview(replay, focus.pointId);
+  const { points, current } = replay;
+  // The buttons that an edit brings or takes away follow its numbers.
+  const status = useDeferredValue(replay.status);
+  const toReview = useDeferredValue(nextToReview(replay, focus.pointId));
 
   // A missed point was over before the one in play began.
   const handleMissedPoints = (): void =>

@@ -169,10 +169,15 @@ export class Store extends Emitter {
     this.emit();
   }
 
+  /** Settles once storage has taken or refused every change. */
+  saved(): Promise<void> {
+    return this.vault.writer.flush();
+  }
+
   /** Writes the summaries that are due, and waits for storage. */
   async flush(): Promise<void> {
     for (const ledger of this.ledgers.values()) this.settle(ledger);
-    await this.vault.writer.flush();
+    await this.saved();
   }
 
   /** Removes everything that the device holds for this user. */

@@ -13,7 +13,7 @@ import type { Store } from '../store';
 // So two devices that import one file while apart end with one copy, and neither undoes an edit of it.
 
 /** How long an import may run between two chances to paint. Each also lets its upload take a turn. */
-const SLICE_MS = 100;
+const SLICE_MS = 250;
 
 export interface SeasonImport {
   games: readonly SeasonGame[];
@@ -107,7 +107,7 @@ export async function importSeason(
   };
   requireStorage();
   const playerIds = store.edit(teamKey(teamId), (draft) => importNames(draft, season));
-  await store.flush();
+  await store.saved();
   let pausedAt = -Infinity;
   for (const [done, source] of season.games.entries()) {
     requireStorage();
@@ -118,7 +118,7 @@ export async function importSeason(
       pausedAt = clock.now();
     }
     await importGame(store, teamId, source, playerIds, autoUpload);
-    await store.flush();
+    await store.saved();
   }
   requireStorage();
 }

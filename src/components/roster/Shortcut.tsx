@@ -13,6 +13,7 @@ export function Shortcut({ icon, label, onPress }: ShortcutProps): ReactElement 
     <Press
       role="button"
       label={label}
+      isInstant
       onPress={onPress}
       feedback="fill"
       variant="card"

@@ -1,49 +1,22 @@
-import { CommonActions, useIsFocused } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
-import { memo, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { useAutoUpload } from '../../hooks/useTracking';
+import { memo, type ReactElement } from 'react';
+import { capScore } from '../../engine/replay';
+import type { LiveGame } from '../../hooks/useGames';
 import type { ScreenProps } from '../../types/navigation';
 import { GameGate } from '../shared/gates';
+import { HandOverToRecap, PreloadRecap } from './recapHandOver';
 import { Tracker, type TrackerProps } from './Tracker';
 
-/** By then the recap has slid in. */
-const LEAVE_MS = 350;
+const isOver = ({ replay }: LiveGame): boolean => replay.status === 'final';
 
-/** However the game ended, its recap opens, and then the tracker leaves the stack beneath it. */
-function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): null {
-  const isFocused = useIsFocused();
-  const hasHandedOver = useRef(false);
-  const queueUpload = useAutoUpload(route.params.gameId);
-
-  const handOver = useEffectEvent(() => {
-    hasHandedOver.current = true;
-    queueUpload();
-    const earlier = navigation.getState().routes.findLast(({ name }) => name === 'Recap');
-    navigation.navigate('Recap', route.params, { pop: isEqual(earlier?.params, route.params) });
-  });
-  const leave = useEffectEvent(() =>
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ key }) => key !== route.key);
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    }),
-  );
-
-  useEffect(() => {
-    if (isFocused) return handOver();
-    const timer = hasHandedOver.current ? setTimeout(() => leave(), LEAVE_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [isFocused]);
-  return null;
-}
-
-const isOver = ({ live }: Pick<TrackerProps, 'live'>): boolean => live.replay.status === 'final';
+const isGamePoint = ({ replay }: LiveGame): boolean =>
+  replay.current !== null && capScore(replay) === replay.game.gameTo;
 
 /** When the game ends it stays as it was, until the recap covers it. */
 const TrackerUntilOver = memo(
   function TrackerUntilOver(props: TrackerProps): ReactElement | null {
-    return isOver(props) ? null : <Tracker {...props} />;
+    return isOver(props.live) ? null : <Tracker {...props} />;
   },
-  (_, now) => isOver(now),
+  (_, now) => isOver(now.live),
 );
 
 export function TrackerScreen(props: ScreenProps<'Tracker'>): ReactElement {
@@ -52,7 +25,8 @@ export function TrackerScreen(props: ScreenProps<'Tracker'>): ReactElement {
       {(live, view) => (
         <>
           <TrackerUntilOver live={live} view={view} />
-          {isOver({ live }) && <HandOverToRecap {...props} />}
+          {isGamePoint(live) && <PreloadRecap {...props} />}
+          {isOver(live) && <HandOverToRecap {...props} />}
         </>
       )}
     </GameGate>

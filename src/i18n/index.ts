@@ -17,14 +17,8 @@ const i18n = createInstance({
 void i18n.init();
 
 const translate = i18n.t as (key: string, values?: object) => string;
-const templateOf = memoize((key: string): string | undefined => i18n.getResource('en', 'translation', key));
+const fixedText = memoize(translate);
 
-/**
- * The app has one language, so text is a plain call that works outside components, and a key is looked up once.
- * A plural has no text under its own key, and takes the library's longer way.
- */
-export const t = ((key: string, values?: object) => {
-  const template = templateOf(key);
-  if (template === undefined) return translate(key, values);
-  return values ? i18n.services.interpolator.interpolate(template, values, 'en', {}) : template;
-}) as typeof i18n.t;
+/** The app has one language, so text is a plain call that works outside components, and fixed text is looked up once. */
+export const t = ((key: string, values?: object) =>
+  values ? translate(key, values) : fixedText(key)) as typeof i18n.t;

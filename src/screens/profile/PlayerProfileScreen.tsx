@@ -15,7 +15,7 @@ export function PlayerProfileScreen({ route, navigation }: ScreenProps<'PlayerPr
     if (!turnedTo) return undefined;
     const timer = setTimeout(() => {
       navigation.setParams({ playerId: turnedTo });
-      setTurnedTo(undefined);
+      setTurnedTo((latest) => (latest === turnedTo ? undefined : latest));
     }, LINK_DELAY_MS);
     return () => clearTimeout(timer);
   }, [navigation, turnedTo]);

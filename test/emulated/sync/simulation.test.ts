@@ -49,16 +49,28 @@ function openClients() {
   return { app, ...clients };
 }
 
-async function connect(email, losesAnswer) {
+async function connect(email, losesAnswer, unanswered) {
   const { app, auth, firestore, functions } = openClients();
   await signInWithEmailAndPassword(auth, email, DEMO_PASSWORD);
   const cloud = createCloudService(firestore);
+  let onClose;
+  const closing = new Promise((resolve) => (onClose = resolve));
+  const noted = (request) => {
+    unanswered.push(Promise.race([request, closing]).catch(() => undefined));
+    return request;
+  };
   const write = (writes) =>
-    cloud.write(writes).then(() => (losesAnswer() ? new Promise(() => undefined) : undefined));
+    noted(cloud.write(writes)).then(() => (losesAnswer() ? new Promise(() => undefined) : undefined));
   let isOnline = true;
   let isClosed = false;
   return {
-    cloud: { ...cloud, write, reconnect: async () => undefined },
+    cloud: {
+      ...cloud,
+      write,
+      read: (ref) => noted(cloud.read(ref)),
+      readMembership: (...ids) => noted(cloud.readMembership(...ids)),
+      reconnect: async () => undefined,
+    },
     server: createServerService(functions),
     // Not awaited: a kill can come meanwhile, and a closed client never answers.
     setOnline: (wanted) => {
@@ -67,6 +79,7 @@ async function connect(email, losesAnswer) {
     },
     close: () => {
       isClosed = true;
+      onClose();
       return deleteApp(app);
     },
   };
@@ -93,14 +106,17 @@ test.each(SEEDS)('three devices converge on the real rules with nothing lost (se
   const email = `${randomUUID()}@brickmark.test`;
   const { user } = await createUserWithEmailAndPassword(openClients().auth, email, DEMO_PASSWORD);
   const clock = new FakeClock(Date.now());
+  const unanswered = [];
   let answers = 0;
   let isStormy = true;
   const { changes, ...problems } = await simulate(seed, {
     clock,
     userId: user.uid,
-    connect: () => connect(email, () => isStormy && (answers += 1) % 6 === 0),
+    connect: () => connect(email, () => isStormy && (answers += 1) % 6 === 0, unanswered),
     // The server's time is real, so the devices' stays within an overlap of it.
     pass: async (ms) => {
+      // This clock outruns real time. Once the storm is over, that must not make a busy emulator miss every deadline.
+      while (!isStormy && unanswered.length > 0) await unanswered.pop();
       await clock.advance(Math.min(ms, 4000));
       await sleep(Math.min(ms, 250));
     },

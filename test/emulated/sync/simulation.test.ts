@@ -56,7 +56,9 @@ async function connect(email, losesAnswer, unanswered) {
   let onClose;
   const closing = new Promise((resolve) => (onClose = resolve));
   const noted = (request) => {
-    unanswered.push(Promise.race([request, closing]).catch(() => undefined));
+    unanswered.push(
+      Promise.race([request, closing, sleep(10_000, null, { ref: false })]).catch(() => undefined),
+    );
     return request;
   };
   const write = (writes) =>

@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { IconButton } from './IconButton';
 import { Box, Surface, Text, useTheme } from './restyle';
+import { SheetDialog, type SheetDialogHandle } from './SheetDialog';
 import { useCoverScreens } from './SheetHost';
 
 const MAX_WIDTH = 640;
@@ -54,6 +55,7 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
  */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
+  const dialog = useRef<SheetDialogHandle>(null);
   const isRendered = useRef(true);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -67,14 +69,18 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   });
 
   useEffect(() => {
-    isRendered.current = true;
+    const setRendered = (value: boolean): void => {
+      isRendered.current = value;
+      dialog.current?.setLeaving(!value);
+    };
+    setRendered(true);
     sheet.current?.present();
     const back =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => handleBack())
         : null;
     return () => {
-      isRendered.current = false;
+      setRendered(false);
       back?.remove();
     };
   }, []);
@@ -111,7 +117,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <Box role="dialog" aria-modal aria-label={title} flex={1}>
+      <SheetDialog ref={dialog} title={title}>
         <BottomSheetScrollView>
           <Box
             paddingHorizontal="l"
@@ -145,7 +151,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             {footer}
           </Surface>
         ) : null}
-      </Box>
+      </SheetDialog>
     </BottomSheetModal>
   );
 }

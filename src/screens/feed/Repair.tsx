@@ -17,7 +17,6 @@ export function Repair({ target, ...given }: RepairOfProps): ReactElement | null
   const { replay, onClose } = given;
   const { insertScoreOnlyPoint, deletePoint } = useRepairs(replay.game.id);
   const shield = useTapShield();
-  // A sheet still takes taps as it slides away, so a double tap would otherwise repair twice.
   const onFinish = (repair: () => void): void => {
     shield();
     onClose();

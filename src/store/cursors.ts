@@ -46,9 +46,10 @@ export class Cursors {
     if (teamId in this.byTeam) this.save(omit(this.byTeam, teamId));
   }
 
-  forgetAll(): void {
+  /** Has a team's records pulled again, or without one, every team's. */
+  rewind(teamId?: string): void {
     this.generation += 1;
-    this.save({});
+    this.save(teamId === undefined ? {} : omit(this.byTeam, teamId));
   }
 
   private save(byTeam: Record<string, TeamCursors>): void {

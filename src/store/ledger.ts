@@ -111,6 +111,10 @@ export function unsentEntries(ledger: Ledger): Entry[] {
   );
 }
 
+export function isDeletedGame(ledger: Ledger): boolean {
+  return recordsIn(ledger, 'games')[0]?.deleted ?? false;
+}
+
 /** Adds or replaces records by id. A deleted game keeps only its tombstone. */
 export function withEntries(ledger: Ledger, entries: readonly Entry[]): Ledger {
   if (entries.length === 0) return ledger;
@@ -128,8 +132,8 @@ export function withEntries(ledger: Ledger, entries: readonly Entry[]): Ledger {
     const groups = Object.fromEntries([...touched].map(([name, group]) => [name, [...group.values()]]));
     records = { ...records, [kind]: { ...records[kind], ...groups } };
   }
-  const isDeletedGame = records.games[ONLY_GROUP]?.[0]?.deleted;
-  return { ...ledger, records: isDeletedGame ? { ...NO_RECORDS, games: records.games } : records };
+  const changed = { ...ledger, records };
+  return isDeletedGame(changed) ? { ...ledger, records: { ...NO_RECORDS, games: records.games } } : changed;
 }
 
 export function withNotes(ledger: Ledger, notes: Notes): Ledger {

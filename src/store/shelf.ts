@@ -1,7 +1,7 @@
 import type { Stats } from '../engine/counts';
 import { createLedgerEncoder, decodeLedger, type LedgerEncoder } from './codec/ledgerCodec';
 import { decodeStats, encodeStats } from './codec/statsCodec';
-import { recordsIn, type Ledger, type LedgerKey } from './ledger';
+import { isDeletedGame, type Ledger, type LedgerKey } from './ledger';
 import { summarySchema, type Summary } from './summary';
 import type { Vault } from './vault';
 
@@ -55,7 +55,7 @@ export class Shelf {
     if (!this.touched.has(key)) this.vault.remove(summaryName(key), ledgerName(key));
     this.touched.add(key);
     // An encoder keeps every id that it has met, and a deletion must free their room.
-    if (recordsIn(ledger, 'games')[0]?.deleted) this.release(key);
+    if (isDeletedGame(ledger)) this.release(key);
     const encode = this.encoderOf(key);
     this.vault.write(ledgerName(key), () => encode(ledger));
   }

@@ -189,7 +189,7 @@ export class Store extends Emitter {
   private async read(key: LedgerKey): Promise<void> {
     const ledger = await this.shelf.read(key, () => {
       this.unreadable += 1;
-      this.cursors.forgetAll();
+      this.cursors.rewind();
     });
     if (!ledger) return this.unlist(key);
     this.ledgers.set(key, ledger);
@@ -235,21 +235,27 @@ export class Store extends Emitter {
     this.isTidyDue = true;
   }
 
-  /** Lets go of the ledgers that nobody holds, each only once storage has all of it, and readies open games for an edit. */
   private tidy(): void {
     this.isTidyDue = false;
     const held = new Set([...this.holds].map(({ key }) => key));
-    for (const [key, ledger] of this.ledgers) {
-      if (held.has(key)) {
-        if (replayOf(ledger) && canEdit(this.roleIn(ledger.teamId))) this.shelf.prepare(ledger);
-        continue;
-      }
-      this.settle(ledger);
-      this.shelf.release(key);
-      if (isTeamKey(key)) continue;
-      if (this.cachedStats.has(key)) this.cachedStats.set(key, statsOf(ledger));
-      if (this.shelf.isWritten(key)) this.ledgers.delete(key);
-      else this.scheduleTidy();
+    for (const ledger of this.ledgers.values()) {
+      if (held.has(ledger.key)) this.readyForEdit(ledger);
+      else this.letGo(ledger);
     }
+  }
+
+  private readyForEdit(ledger: Ledger): void {
+    if (replayOf(ledger) && canEdit(this.roleIn(ledger.teamId))) this.shelf.prepare(ledger);
+  }
+
+  /** A ledger leaves memory only once storage has all of it. */
+  private letGo(ledger: Ledger): void {
+    const { key } = ledger;
+    this.settle(ledger);
+    this.shelf.release(key);
+    if (isTeamKey(key)) return;
+    if (this.cachedStats.has(key)) this.cachedStats.set(key, statsOf(ledger));
+    if (this.shelf.isWritten(key)) this.ledgers.delete(key);
+    else this.scheduleTidy();
   }
 }

@@ -50,7 +50,7 @@ export function discardBlockedWork(store: Store): void {
   for (const [key, { teamId, unsent, localOnly }] of [...store.summaries]) {
     const { role, playerId } = store.get(teamKey(teamId))?.notes ?? {};
     if (unsent === 0 || localOnly || canEdit(role)) continue;
-    if (role) store.cursors.forgetAll();
+    if (role) store.cursors.rewind(teamId);
     store.forget(key);
     if (role) noteTeam(store, teamId, { role, playerId });
   }

@@ -1,5 +1,12 @@
 import groupBy from 'lodash/groupBy';
-import { emptyLedger, ledgerKeyOf, recordsIn, withNotes, type Entry, type LedgerKey } from '../store/ledger';
+import {
+  emptyLedger,
+  isDeletedGame,
+  ledgerKeyOf,
+  withNotes,
+  type Entry,
+  type LedgerKey,
+} from '../store/ledger';
 import type { Store } from '../store/store';
 import { mergeEntries } from './merge';
 import { rescueUnsentGame } from './rescue';
@@ -18,7 +25,7 @@ export async function receive(
       // A game's id is chosen by a device, so another team's game could bear the same one.
       if (!isWanted() || ledger.teamId !== teamId) return;
       const merged = mergeEntries(ledger, ofLedger, { deviceId, now: clock.now() });
-      if (recordsIn(merged, 'games')[0]?.deleted) rescueUnsentGame(store, ledger);
+      if (isDeletedGame(merged)) rescueUnsentGame(store, ledger);
       store.put(merged.notes.localOnly ? withNotes(merged, { localOnly: false }) : merged);
     });
   }

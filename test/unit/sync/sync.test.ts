@@ -213,6 +213,18 @@ test.each([
   expect(Object.keys(held)).toEqual(expect.arrayContaining([`games/${localGame.id}`, `teams/${own.id}`]));
 });
 
+test('discarding one team’s blocked uploads keeps how far the other teams were pulled', async () => {
+  const other = new TeamBuilder();
+  server.seed(other, { helper: 'editor' });
+  const phone = await device('helper');
+  await run(phone, logPlay, 'stall');
+  server.setRole(team.id, 'helper', 'viewer');
+  await clock.advance(10_000);
+  discardBlockedWork(phone.store);
+  expect(phone.store.cursors.of(team.id)).toEqual({});
+  expect(phone.store.cursors.of(other.id).players.newest).toBeGreaterThan(0);
+});
+
 test('a game that became unreadable comes back from the cloud', async () => {
   const phone = await device();
   await clock.advance(600_000);

@@ -36,5 +36,6 @@ export { useTapShield } from './TapShield';
 export { TextField } from './TextField';
 export { useToast } from './Toast';
 export { useAnnounce } from './useAnnounce';
+export { useAfterPaint } from './useAfterPaint';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useStableHandler } from './useStableHandler';

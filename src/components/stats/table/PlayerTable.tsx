@@ -3,11 +3,14 @@ import { ScrollView, View } from 'react-native';
 import type { Basis } from '../../../engine/measures';
 import type { Sort, SortedRow } from '../../../engine/playerRows';
 import { t } from '../../../i18n';
-import { Box, Surface, useIsWide, useTheme } from '../../ui';
+import { Box, Surface, useAfterPaint, useIsWide, useTheme } from '../../ui';
 import { FigureRow, GuideRow } from './FigureRow';
 import { NameCell } from './NameCell';
 import { SortButton } from './SortButton';
 import { COLUMNS, hasGuideAbove, tableStyles } from './tableStyles';
+
+/** As many as a phone shows before it is scrolled. */
+const FIRST_ROWS = 7;
 
 interface PlayerTableProps {
   rows: readonly SortedRow[];
@@ -21,6 +24,7 @@ interface PlayerTableProps {
 export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerTableProps): ReactElement {
   const styles = tableStyles(useTheme());
   const nameWidth = useIsWide() ? 188 : 124;
+  const shown = rows.slice(0, useAfterPaint(Infinity, FIRST_ROWS));
   const sortButton = (by: Sort['by'], name: string, short: string): ReactElement => (
     <SortButton
       name={name}
@@ -34,7 +38,7 @@ export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerT
     <Surface variant="card" flexDirection="row">
       <Surface variant="ruleRight" width={nameWidth}>
         {sortButton('name', t('stats.table.player'), t('stats.table.player'))}
-        {rows.map(({ item: { id, player } }, at) => (
+        {shown.map(({ item: { id, player } }, at) => (
           <Fragment key={id}>
             {hasGuideAbove(at, rows.length) && <View style={styles.guide} />}
             <NameCell player={player} onOpen={onOpenPlayer} />
@@ -50,7 +54,7 @@ export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerT
               </View>
             ))}
           </Box>
-          {rows.map(({ item: row, isSmallSample }, at) => (
+          {shown.map(({ item: row, isSmallSample }, at) => (
             <Fragment key={row.id}>
               {hasGuideAbove(at, rows.length) && <GuideRow />}
               <FigureRow row={row} basis={basis} stressed={isSmallSample ? null : sort.by} />

@@ -9,7 +9,7 @@ import { sendBatch, type SendContext } from './send';
 
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
 
-/** Lets a tap paint before the upload's work begins. */
+/** An upload begins once the store has been still for this long, so that a tap or an import paints first. */
 const START_DELAY_MS = 100;
 
 const UNREACHABLE_CODES = ['deadline-exceeded', 'unavailable'];
@@ -54,7 +54,8 @@ export class UploadQueue {
   /** There may be new work. It does not cut a wait short. */
   nudge(): void {
     if (this.isSending || this.isUnreachable || !this.context.isActive()) return;
-    this.cancelStart ??= this.context.store.env.clock.after(START_DELAY_MS, () => void this.run());
+    this.cancelStart?.();
+    this.cancelStart = this.context.store.env.clock.after(START_DELAY_MS, () => void this.run());
   }
 
   /** Tries again now, with all three retries ahead. */

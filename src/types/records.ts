@@ -170,14 +170,15 @@ export type Kind = keyof Records;
 /** In the order of upload. A session, a point or a game follows its parts, so that nobody sees it half there. */
 export const KINDS: readonly Kind[] = ['teams', 'players', 'marks', 'sessions', 'actions', 'points', 'games'];
 
+/** The kinds that are read by the thousand are compiled. */
 export const recordSchemas: { [K in Kind]: z.ZodType<Records[K]> } = {
   teams: teamSchema,
   players: playerSchema,
   sessions: sessionSchema,
-  marks: markSchema,
+  marks: z.compile(markSchema),
   games: gameSchema,
   points: pointSchema,
-  actions: actionSchema,
+  actions: z.compile(actionSchema),
 };
 
 /** A record's own fields, without its stamp. */

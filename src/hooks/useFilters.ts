@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { MarkedSession } from '../engine/attendance';
 import { namesIn, narrow, type GameField } from '../engine/gameFilter';
 import type { GameSummary } from '../engine/replay';
@@ -18,17 +18,22 @@ function isIn(season: number | null, time: number, startMonth: number): boolean 
   return season === null || seasonOf(time, startMonth) === season;
 }
 
-/** A season's games that have begun, oldest first. It opens on the latest season that has any. */
-export function useSeasonGames({ id, seasonStartMonth }: Team): FilteredGames<number> {
+/**
+ * A season's games that have begun, oldest first. It opens on the latest season that has any.
+ * The seasons of `otherTimes` can be chosen too.
+ */
+export function useSeasonGames(
+  { id, seasonStartMonth }: Team,
+  otherTimes?: readonly number[],
+): FilteredGames<number> {
+  const [chosen, choose] = useState<number | null>();
   const played = useGames(id)
     .filter(({ status }) => status !== 'scheduled')
     .reverse();
-  const seasons = seasonsOf(
-    played.map(({ game }) => game.startedAt),
-    seasonStartMonth,
-  );
-  const [chosen, choose] = useState<number | null>();
-  const season = chosen === null ? null : (seasons.find((each) => each === chosen) ?? seasons[0] ?? null);
+  const starts = played.map(({ game }) => game.startedAt);
+  const [latest = null] = seasonsOf(starts, seasonStartMonth);
+  const seasons = seasonsOf(starts.concat(otherTimes ?? []), seasonStartMonth);
+  const season = chosen === null ? null : (seasons.find((each) => each === chosen) ?? latest);
   return {
     filter: {
       kind: 'season',
@@ -40,13 +45,16 @@ export function useSeasonGames({ id, seasonStartMonth }: Team): FilteredGames<nu
   };
 }
 
-/** A season's attendance sessions, or none until they have been read. */
-export function useSeasonSessions({ id, seasonStartMonth }: Team, season: number | null): MarkedSession[] {
-  const attendance = useAttendance(id);
-  const sessions = attendance.state === 'ready' ? attendance.value : [];
-  return sessions.filter(({ session }) =>
-    isIn(season, fromCalendarDate(session.date).getTime(), seasonStartMonth),
-  );
+const timeOf = ({ session }: MarkedSession): number => fromCalendarDate(session.date).getTime();
+
+/** A season's games and its attendance sessions, of which there are none until they have been read. */
+export function useSeasonActivity(team: Team): FilteredGames<number> & { sessions: MarkedSession[] } {
+  const attendance = useAttendance(team.id);
+  const sessions = attendance.state === 'ready' ? attendance.value : undefined;
+  const times = useMemo(() => sessions?.map(timeOf), [sessions]);
+  const { filter, games } = useSeasonGames(team, times);
+  const inSeason = sessions?.filter((marked) => isIn(filter.value, timeOf(marked), team.seasonStartMonth));
+  return { filter, games, sessions: inSeason ?? [] };
 }
 
 /** Narrows games to one tournament or opponent. A choice that none of them bears lapses, so some always remain. */

@@ -2,19 +2,14 @@ import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import type { Player } from '../../types/records';
 import { playerDetails } from '../roster/playerDetails';
-import { Avatar, Box, IconButton, joinDetails, Text } from '../ui';
+import { Avatar, Box, joinDetails, Text } from '../ui';
 
-export interface Neighbours {
-  onPrevious: (() => void) | undefined;
-  onNext: (() => void) | undefined;
-}
-
-interface ProfileHeaderProps extends Neighbours {
+interface ProfileHeaderProps {
   player: Player;
   isMixed: boolean;
 }
 
-export function ProfileHeader({ player, isMixed, onPrevious, onNext }: ProfileHeaderProps): ReactElement {
+export function ProfileHeader({ player, isMixed }: ProfileHeaderProps): ReactElement {
   const { name, number, active } = player;
   const details = joinDetails([
     t('profile.number', { number }),
@@ -23,22 +18,8 @@ export function ProfileHeader({ player, isMixed, onPrevious, onNext }: ProfileHe
   ]);
   return (
     <Box alignItems="center" paddingTop="l">
-      <Box flexDirection="row" alignItems="center" gap="xxxl">
-        <IconButton
-          icon="arrow-back"
-          label={t('profile.previous')}
-          disabled={!onPrevious}
-          onPress={() => onPrevious?.()}
-        />
-        <Avatar name={name} large />
-        <IconButton
-          icon="arrow-forward"
-          label={t('profile.next')}
-          disabled={!onNext}
-          onPress={() => onNext?.()}
-        />
-      </Box>
-      <Text variant="title" role="heading" aria-level={2} aria-live="polite" textAlign="center" marginTop="s">
+      <Avatar name={name} large />
+      <Text variant="title" role="heading" aria-level={2} textAlign="center" marginTop="s">
         {name}
       </Text>
       <Text variant="caption" textAlign="center">

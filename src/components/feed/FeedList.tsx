@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type Re
 import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native';
 import type { GameReplay } from '../../engine/replay';
 import type { PlayersById } from '../../types/views';
-import { Box, pageStyles } from '../ui';
-import { feedItems } from './feedItems';
+import { Box, pageStyles, useAfterPaint } from '../ui';
+import { asksForReview, feedItems } from './feedItems';
 import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedCell } from './feedLayout';
 import { FeedRow } from './FeedRow';
 import type { FeedControls } from './repairTarget';
@@ -35,7 +35,18 @@ function SizedList({
   height,
 }: FeedListProps & { height: number }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const cells = layOut(feedItems(replay, !!controls), fontScale);
+  const items = feedItems(replay, !!controls);
+  // A new amber row moves every row below it, so it follows the numbers that the edit changed.
+  const reviews = useAfterPaint(
+    items
+      .filter(asksForReview)
+      .map(({ key }) => key)
+      .join(),
+  );
+  const cells = layOut(
+    items.filter((item) => !asksForReview(item) || reviews.includes(item.key)),
+    fontScale,
+  );
   const [opened] = useState(() => {
     const isUnderWay = replay.status !== 'final';
     const top = topForPoint(cells, focus.pointId, height) ?? (isUnderWay ? topForEnd(cells, height) : 0);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FeedList } from '../../components/feed/FeedList';
 import type { RepairTarget } from '../../components/feed/repairTarget';
 import { ScoreBar } from '../../components/feed/ScoreBar';
@@ -10,6 +10,7 @@ import {
   pageStyles,
   Screen,
   Surface,
+  useAfterPaint,
   useStableHandler,
 } from '../../components/ui';
 import { nextToReview } from '../../engine/repair';
@@ -43,8 +44,8 @@ function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactEle
   const isEditor = canEdit(team.role);
   const { points, current } = replay;
   // The buttons that an edit brings or takes away follow its numbers.
-  const status = useDeferredValue(replay.status);
-  const toReview = useDeferredValue(nextToReview(replay, focus.pointId));
+  const status = useAfterPaint(replay.status);
+  const toReview = useAfterPaint(nextToReview(replay, focus.pointId));
 
   // A missed point was over before the one in play began.
   const handleMissedPoints = (): void =>
@@ -74,7 +75,7 @@ function EventFeed({ replay, team, pointId, onTrack }: EventFeedProps): ReactEle
     >
       <Surface variant="ruleBelow">
         <Box style={pageStyles.column}>
-          <ScoreBar summary={replay} />
+          <ScoreBar summary={replay} status={status} />
         </Box>
       </Surface>
       {points.length > 0 ? (

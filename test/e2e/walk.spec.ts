@@ -44,6 +44,7 @@ function stopsFor(role: string) {
       ['game-menu', 'Game menu'],
       ['new-game', 'Close', 'Back', 'New game'],
       ['line-picker', ['Opponent', 'Sawmill'], 'Start game', 'O line'],
+      ['tracker', 'Start point'],
     ),
     ['teams', 'Back', 'Teams'],
     ['join', 'Join with code'],
@@ -65,6 +66,12 @@ function stopsFor(role: string) {
       ['import-games', 'Back', 'Team menu', 'Import games'],
     ),
     ['members', 'Back', ...only(isEditor, 'Team menu'), 'Members'],
+    ...only(
+      role === 'owner',
+      ['team-details', 'Team details'],
+      ['member', 'Back', /, Editor$/],
+      [null, 'Close'],
+    ),
     ['sign-out', 'Back', 'Back', 'Settings', 'Sign out'],
     ['sign-in', 'Sign out'],
     ['create-account', /^Create/],
@@ -82,7 +89,8 @@ const NEW_OWNER_STOPS = [
   ['no-line', 'New game', ['Opponent', 'Sawmill'], 'Start game'],
   ['no-plays', 'Plays'],
   ['one-player', 'Back', 'Add player', ['Name', 'Ana'], ['Jersey number', '1'], 'Save'],
-  ['no-points', 'End game', 'End game'],
+  ['end-game', 'End game'],
+  ['no-points', 'End game'],
   ['no-sessions', 'Back', 'Teams', 'Riverside, Owner', 'Attendance'],
   ['no-stats', 'Back', 'Team stats'],
   ['no-history', 'Back', /^1.*Ana/],
@@ -93,6 +101,7 @@ async function act(phone: Phone, step) {
   const within = (await phone.dialog.isVisible()) ? phone.dialog : phone.page;
   const named = (role) => within.getByRole(role, { name: step, exact: true });
   await named('button').or(named('tab')).first().click();
+  await expect(phone.page.locator('[role=dialog][aria-hidden=true]')).toHaveCount(0);
   if (within !== phone.page) await expect(phone.dialog).toBeHidden();
 }
 

@@ -79,12 +79,16 @@ const outcomes = memoizeWeak((point: Point) =>
   memoizeWeak((actions: readonly Action[]) => playOut(point, actions)),
 );
 
+export const NO_PULL = { pullerId: null, pullHangMs: null, pullOutcome: 'none' } as const;
+
+export function hasPull({ pullerId, pullOutcome, pullHangMs }: Point): boolean {
+  return pullerId !== null || pullOutcome !== 'none' || pullHangMs !== null;
+}
+
 /** What every point begins with. */
 export const POINT_START = {
   subs: [],
-  pullerId: null,
-  pullHangMs: null,
-  pullOutcome: 'none',
+  ...NO_PULL,
   scoreOnly: null,
   cutShort: false,
 } satisfies Partial<Point>;

@@ -10,7 +10,9 @@ interface GameLog {
   actions: Readonly<Record<string, readonly Action[]>>;
 }
 
-export type GameStatus = 'scheduled' | 'live' | 'final';
+export const GAME_STATUSES = ['scheduled', 'live', 'final'] as const;
+
+export type GameStatus = (typeof GAME_STATUSES)[number];
 
 export interface PointReplay {
   outcome: PointOutcome;

@@ -1,5 +1,6 @@
 import { useDeviceValue } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
+import type { GameSummary } from '../engine/replay';
 import { uploadGame } from '../store/commands/games';
 import {
   giveDisc,
@@ -25,6 +26,10 @@ export function useTracking(gameId: string): Tracking {
 
 export function useDeviceId(): string {
   return useDeviceValue('deviceId');
+}
+
+export function useIsTrackedElsewhere({ game, status }: GameSummary): boolean {
+  return ![null, useDeviceId()].includes(game.trackerId) && status === 'live';
 }
 
 /** For a game that has just ended. It gets a full round of attempts, even if the queue had given up. */

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
-import type { GameReplay, GameSummary } from '../engine/replay';
+import { GAME_STATUSES, type GameReplay, type GameSummary } from '../engine/replay';
 import { gameSchema, KINDS } from '../types/records';
 import { memoizeWeak } from '../utils/memoize';
 import { groupsIn, type Ledger, type Stored } from './ledger';
@@ -24,7 +24,7 @@ export const summarySchema: z.ZodType<Summary> = z.object({
   game: z
     .object({
       game: gameSchema,
-      status: z.enum(['scheduled', 'live', 'final']),
+      status: z.enum(GAME_STATUSES),
       scoreUs: z.int(),
       scoreThem: z.int(),
       reviewPointId: z.string().nullable(),

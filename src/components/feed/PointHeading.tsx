@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../config/theme';
-import type { PointOutcome } from '../../engine/point';
+import { hasPull, type PointOutcome } from '../../engine/point';
 import type { PointReplay } from '../../engine/replay';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
 import { Badge, Box, Icon, Text } from '../ui';
-import { hasPull, lineText, pullText, sideText, subsText } from './pointText';
+import { lineText, pullText, sideText, subsText } from './pointText';
 import { RowBody } from './RowBody';
 
 const TONES = {

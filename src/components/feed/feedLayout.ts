@@ -1,5 +1,5 @@
+import { hasPull } from '../../engine/point';
 import { asksForReview, type FeedItem } from './feedItems';
-import { hasPull } from './pointText';
 
 // Every row's height follows from its data, so the list can open anywhere without rendering what lies above.
 

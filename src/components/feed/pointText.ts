@@ -27,10 +27,6 @@ export function subsText({ subs }: Point, players: PlayersById): string {
   return t('feed.heading.subs', { players: briefNames(ids, players) });
 }
 
-export function hasPull({ pullerId, pullOutcome, pullHangMs }: Point): boolean {
-  return pullerId !== null || pullOutcome !== 'none' || pullHangMs !== null;
-}
-
 export function pullText({ pullerId, pullOutcome, pullHangMs }: Point, players: PlayersById): string {
   const details = joinDetails([
     pullerId !== null && briefNames([pullerId], players),

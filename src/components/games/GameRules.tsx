@@ -8,6 +8,8 @@ import { halfTimeText } from './HalfTimeOptions';
 interface GameRulesProps {
   replay: GameReplay;
   isCapPending: boolean;
+  /** A cap waits for the point's end on the device that called it, so only the tracking one may. */
+  isTrackedElsewhere: boolean;
   onChange: (changes: Partial<Pick<Game, 'gameTo' | 'playersOnField'>>) => void;
   onCap: () => void;
   onHalfTime: () => void;
@@ -17,6 +19,7 @@ interface GameRulesProps {
 export function GameRules({
   replay,
   isCapPending,
+  isTrackedElsewhere,
   onChange,
   onCap,
   onHalfTime,
@@ -42,7 +45,7 @@ export function GameRules({
           }
         />
       )}
-      {current && (canCap || isCapPending) && (
+      {current && !isTrackedElsewhere && (canCap || isCapPending) && (
         <SwitchRow
           icon="timer-outline"
           title={t('games.menu.cap')}

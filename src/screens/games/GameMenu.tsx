@@ -5,6 +5,7 @@ import { HalfTimeOptions, type HalfChanges } from '../../components/games/HalfTi
 import { Box, Card, Row, Sheet, useConfirm } from '../../components/ui';
 import { capScore } from '../../engine/replay';
 import { useDeleteGame, useGameCommands, type LiveGame } from '../../hooks/useGames';
+import { useIsTrackedElsewhere } from '../../hooks/useTracking';
 import { t } from '../../i18n';
 import { MAX_GAME_TO } from '../../types/records';
 import { GameBackup } from './GameBackup';
@@ -24,6 +25,7 @@ export function GameMenu({ live: { replay, isCapPending }, onClose }: GameMenuPr
   const deleteGame = useDeleteGame();
   const askToEnd = useEndGame(replay);
   const { updateGame, toggleCap, resumeGame } = useGameCommands(gameId);
+  const isTrackedElsewhere = useIsTrackedElsewhere(replay);
   const [isOnHalfTime, setOnHalfTime] = useState(false);
 
   const nextScore = capScore(replay);
@@ -68,6 +70,7 @@ export function GameMenu({ live: { replay, isCapPending }, onClose }: GameMenuPr
         <GameRules
           replay={replay}
           isCapPending={isCapPending}
+          isTrackedElsewhere={isTrackedElsewhere}
           onChange={updateGame}
           onCap={() => toggleCap()}
           onHalfTime={() => setOnHalfTime(true)}

@@ -10,7 +10,7 @@ import { nextCall, previewPoint } from '../../engine/lines';
 import { isUndoAmbiguous, receivesPull } from '../../engine/replay';
 import { useGameCommands, type LiveGame } from '../../hooks/useGames';
 import { useStayAwake } from '../../hooks/useStayAwake';
-import { useDeviceId, useTracking } from '../../hooks/useTracking';
+import { useIsTrackedElsewhere, useTracking } from '../../hooks/useTracking';
 import { t } from '../../i18n';
 import type { TeamView } from '../../types/views';
 import { LinePicker } from './LinePicker';
@@ -36,7 +36,7 @@ export function Tracker({ live, view }: TrackerProps): ReactElement {
   const { takeOver } = useGameCommands(gameId);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [callChanges, setCallChanges] = useState<CallChanges>({});
-  const isElsewhere = ![null, useDeviceId()].includes(game.trackerId) && replay.status === 'live';
+  const isElsewhere = useIsTrackedElsewhere(replay);
   useStayAwake();
 
   const lastType = points.at(-1)?.outcome.plays.at(-1)?.action.type;

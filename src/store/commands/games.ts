@@ -64,13 +64,26 @@ export function settleCap(draft: Draft): void {
 
 /** A soft cap: finish the point, then play to the higher score plus one. Calling it again mid-point lifts it. */
 export function toggleCap(draft: Draft): void {
-  const { game, current } = replayIn(draft);
-  if (!current) return applyCap(draft, game.gameTo);
-  const pointId = current.outcome.point.id;
+  const { game, current, points } = replayIn(draft);
+  const pointId = points.at(-1)?.outcome.point.id;
   const { cap } = draft.ledger.notes;
-  if (cap?.pointId !== pointId) return draft.note({ cap: { pointId, gameTo: game.gameTo } });
-  draft.update('games', game, { gameTo: cap.gameTo });
-  draft.note({ cap: undefined });
+  if (!pointId) return;
+  if (current && cap?.pointId === pointId) {
+    draft.update('games', game, { gameTo: cap.gameTo });
+    draft.note({ cap: undefined });
+    return;
+  }
+  // It is noted between points too, since the last goal may yet be corrected.
+  draft.note({ cap: { pointId, gameTo: game.gameTo } });
+  if (!current) applyCap(draft, game.gameTo);
+}
+
+/** Stands for the next point to start, in the note of a cap whose point was taken back. */
+export const NEXT_POINT = 'next';
+
+export function moveCap(draft: Draft, fromPointId: string, pointId: string): void {
+  const { cap } = draft.ledger.notes;
+  if (cap?.pointId === fromPointId) draft.note({ cap: { ...cap, pointId } });
 }
 
 export function endGame(draft: Draft): void {

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import xor from 'lodash/xor';
 import { ACTION_RULES, conformPlay, isTheirCallahan } from '../../engine/legality';
 import { changesIn, isValidLine, type LineCall } from '../../engine/lines';
-import { canLog, isDroppedPull, type PointOutcome } from '../../engine/point';
+import { canLog, hasPull, isDroppedPull, NO_PULL, type PointOutcome } from '../../engine/point';
 import { isUndoAmbiguous } from '../../engine/replay';
 import {
   MAX_SUBS,
@@ -14,7 +14,7 @@ import {
 } from '../../types/records';
 import type { Draft } from '../draft';
 import { liveGameOf } from '../live';
-import { replayIn, resumeGame, settleCap, takeOver } from './games';
+import { moveCap, NEXT_POINT, replayIn, resumeGame, settleCap, takeOver } from './games';
 import { createAction, createPoint, removePoint } from './points';
 
 // Each command checks the game as it is now, so a tap on a button that is about to be disabled does nothing.
@@ -30,7 +30,8 @@ function notePickup(draft: Draft, playerId: PlayerRef): void {
 export function startPoint(draft: Draft, call: LineCall): void {
   const { game, status, current, points } = replayIn(draft);
   if (status === 'final' || current || !isValidLine(call.lineup, game.playersOnField)) return;
-  createPoint(draft, points.length, call);
+  const point = createPoint(draft, points.length, call);
+  moveCap(draft, NEXT_POINT, point.id);
   takeOver(draft);
   if (points.some(({ outcome }) => !outcome.isScoreOnly)) return;
   if (call.majority && points.length === 0) draft.update('games', game, { firstMajority: call.majority });
@@ -66,7 +67,7 @@ export function logPlay(draft: Draft, type: ActionType, playerId: PlayerRef = nu
 /** The first tap of a possession names the thrower; each later one is a pass. */
 export function giveDisc(draft: Draft, playerId: PlayerRef): void {
   const holderId = liveGameOf(draft.ledger)?.holderId;
-  if (replayIn(draft).current?.outcome.possession !== 'us' || playerId === holderId) return;
+  if (replayIn(draft).current?.outcome.possession !== 'us') return;
   if (holderId === undefined) notePickup(draft, playerId);
   else logPlay(draft, 'pass', playerId);
 }
@@ -146,8 +147,10 @@ export function undo(draft: Draft): Partial<LineCall> | null {
   else if (sub && sub.afterSeq >= (last?.seq ?? 0)) {
     changeSubs(draft, outcome.point, outcome.point.subs.slice(0, -1), sub.inId, sub.outId);
   } else if (last) undoPlay(draft, outcome, last);
+  else if (hasPull(outcome.point)) draft.update('points', outcome.point, NO_PULL);
   else {
     removePoint(draft, outcome.point);
+    moveCap(draft, outcome.point.id, NEXT_POINT);
     return changesIn(outcome.point, replayIn(draft));
   }
   return null;

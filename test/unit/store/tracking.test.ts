@@ -6,6 +6,7 @@ import {
   giveDisc,
   logPlay,
   logTheirCallahan,
+  recordPull,
   startPoint,
   substitute,
   toggleTag,
@@ -87,6 +88,38 @@ test('a cap called mid-point goes by the score after it, and leaves half-time al
   run(undo);
   run(logPlay, 'callahan', id('A'));
   expect(live().replay).toMatchObject({ status: 'live', game: { gameTo: 8, halfAtScore: 8 } });
+});
+
+test('a cap called between points follows a correction of the last goal', async () => {
+  const { run, live, id } = await track([...pointsTo(6, 3), 'D concede']);
+  run(toggleCap);
+  expect(live().replay.game.gameTo).toBe(7);
+  run(undo);
+  run(logPlay, 'callahan', id('A'));
+  expect(live().replay).toMatchObject({ status: 'live', game: { gameTo: 8 } });
+});
+
+test('a cap outlasts taking its point’s start back', async () => {
+  const { run, live } = await track([...pointsTo(6, 3), 'D']);
+  run(toggleCap);
+  run(startPoint, { ...run(undo), startedOnOffense: false, majority: null });
+  run(logPlay, 'opp_goal');
+  expect(live().replay.game.gameTo).toBe(7);
+});
+
+test('each tap on Unknown after the pickup is a pass', async () => {
+  const { team, run, plays } = await track(['O']);
+  for (let taps = 0; taps < 3; taps += 1) run(giveDisc, null);
+  expect(plays()).toMatchObject([team.play('?>?'), team.play('?>?')]);
+});
+
+test('Undo takes a pull back before its point', async () => {
+  const { run, live } = await track(['D']);
+  run(recordPull, { pullOutcome: 'brick', pullHangMs: 4200 });
+  run(undo);
+  expect(live().replay.current.outcome.point).toMatchObject({ pullOutcome: 'none', pullHangMs: null });
+  run(undo);
+  expect(live().replay.points).toEqual([]);
 });
 
 test('a cap also goes on when the point ends through a repair', async () => {

@@ -136,7 +136,7 @@ test('Back from the recap of a game that just ended skips the tracker, however i
 }) => {
   const { phone, game } = await openTracker(launch, ['O A>B'], { gameTo: 1 });
   await phone.tap(goal('C'));
-  await phone.tab('Players');
+  await expect(phone.page).toHaveURL(`/games/${game.id}`);
   await phone.page.goBack();
   await expect(phone.role('heading', 'Games')).toBeVisible();
 
@@ -158,22 +158,23 @@ test('the buttons are 64 pt, fit 375×667 under a status bar, and never move, ev
   );
   const { phone } = await openTracker(launch, ['D'], {}, team);
   await phone.page.setViewportSize({ width: 375, height: 647 });
-  const places = () =>
-    phone
-      .button(/^(\d|Unknown|Goal|Block|Throwaway|Drop|Stall|The|Callahan|Undo)/)
-      .evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().toJSON()));
+  const boxes = (found) =>
+    found.evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+  const places = () => boxes(phone.button(/^(\d|Unknown|Goal|Block|Throwaway|Drop|Stall|The|Callahan|Undo)/));
+  const isSmall = ({ width, height }) => width < 64 || height < 64;
 
   const first = await places();
   expect(first).toHaveLength(24);
-  expect(
-    first.filter(
-      ({ width, height, right, bottom }) => width < 64 || height < 64 || right > 375 || bottom > 647,
-    ),
-  ).toEqual([]);
+  expect(first.filter((box) => isSmall(box) || box.right > 375 || box.bottom > 647)).toEqual([]);
   for (const name of ['Pull', /^Block, 1/, /^2 /, /^3 /, 'Drop', /^4 /]) {
     await phone.tap(name);
     expect(await places()).toEqual(first);
   }
+
+  await phone.tap('They scored');
+  const picker = await boxes(phone.role('checkbox').or(phone.button(/pull$|line$|^(Clear|Fill|Start|Undo)/)));
+  expect(picker).toHaveLength(19);
+  expect(picker.filter(isSmall)).toEqual([]);
 });
 
 test('a refused write is shown, and lands once storage has room', async ({ launch }) => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { Box, Chip } from '../ui';
-import { MAX_FONT_SCALE } from './sizes';
+import { MAX_FONT_SCALE, TRACKER_CHIP } from './sizes';
 
 interface LineShortcutsProps {
   canClear: boolean;
@@ -13,7 +13,7 @@ interface LineShortcutsProps {
   onFill: () => void;
 }
 
-const chip = { isInstant: true, flex: 1, maxFontScale: MAX_FONT_SCALE };
+const chip = { ...TRACKER_CHIP, flex: 1, maxFontScale: MAX_FONT_SCALE };
 
 export function LineShortcuts({
   canClear,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Ratio } from '../../engine/mixed';
 import { t } from '../../i18n';
 import { Box, Chip, Icon } from '../ui';
+import { TRACKER_CHIP } from './sizes';
 import { Countdown } from './Timers';
 
 interface NextPointBarProps {
@@ -20,7 +21,7 @@ export function NextPointBar({
   onSwitchSide,
   onSwitchRatio,
 }: NextPointBarProps): ReactElement {
-  const chip = { isInstant: true, icon: 'swap-horizontal', flexShrink: 1, maxFontScale: 1.1 } as const;
+  const chip = { ...TRACKER_CHIP, icon: 'swap-horizontal', flexShrink: 1, maxFontScale: 1.1 } as const;
   return (
     <Box flexDirection="row" alignItems="center" gap="xs">
       <Chip

@@ -4,6 +4,7 @@ import { ACTION_RULES, isTagLocked } from '../../engine/legality';
 import { t } from '../../i18n';
 import { TAGS, type ActionType, type Tag } from '../../types/records';
 import { Box, Chip } from '../ui';
+import { TRACKER_CHIP } from './sizes';
 
 interface TagChipProps {
   tag: Tag;
@@ -16,7 +17,7 @@ const TagChip = memo(function TagChip({ tag, selected, disabled, onToggle }: Tag
   return (
     <Chip
       role="checkbox"
-      isInstant
+      {...TRACKER_CHIP}
       label={t(`plays.tag.${tag}`)}
       selected={selected}
       disabled={disabled}

@@ -7,12 +7,19 @@ import type { ScreenProps } from '../../types/navigation';
 /** After Start point is painted, and before the pull. */
 const PRELOAD_MS = 100;
 
-/** By then the recap has slid in. */
-const LEAVE_MS = 350;
+/** By then the recap has slid in, which takes 450 ms on Android. */
+const LEAVE_MS = 600;
+
+function hasRecapBelow({ navigation, route }: ScreenProps<'Tracker'>): boolean {
+  const earlier = navigation.getState().routes.findLast(({ name }) => name === 'Recap');
+  return isEqual(earlier?.params, route.params);
+}
 
 /** Builds the recap out of sight during a point that can end the game, so that the final goal only updates it. */
 export function PreloadRecap({ navigation, route }: ScreenProps<'Tracker'>): null {
-  const preload = useEffectEvent(() => navigation.preload('Recap', route.params));
+  const preload = useEffectEvent(() => {
+    if (!hasRecapBelow({ navigation, route })) navigation.preload('Recap', route.params);
+  });
   useEffect(() => {
     const timer = setTimeout(() => preload(), PRELOAD_MS);
     return () => clearTimeout(timer);
@@ -29,8 +36,7 @@ export function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): 
   const handOver = useEffectEvent(() => {
     hasHandedOver.current = true;
     queueUpload();
-    const earlier = navigation.getState().routes.findLast(({ name }) => name === 'Recap');
-    navigation.navigate('Recap', route.params, { pop: isEqual(earlier?.params, route.params) });
+    navigation.navigate('Recap', route.params, { pop: hasRecapBelow({ navigation, route }) });
   });
   const leave = useEffectEvent(() =>
     navigation.dispatch((state) => {
@@ -40,7 +46,8 @@ export function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): 
   );
 
   useEffect(() => {
-    if (isFocused) return handOver();
+    // Back can return to the tracker before it has left.
+    if (isFocused) return hasHandedOver.current ? leave() : handOver();
     const timer = hasHandedOver.current ? setTimeout(() => leave(), LEAVE_MS) : undefined;
     return () => clearTimeout(timer);
   }, [isFocused]);

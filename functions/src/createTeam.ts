@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { teamSchema, type Team } from '../../src/types/records';
+import { compareStamps } from '../../src/utils/stampOrder';
 import { db } from './common/admin';
 import { callable } from './common/callable';
 import { currentCode, issueCode } from './common/invites';
@@ -7,12 +8,6 @@ import { addMember } from './common/memberships';
 import { refusal } from './common/refusal';
 import { teams } from './common/teams';
 import { requireUser } from './common/users';
-
-function isNewer(sent: Team, stored: Team): boolean {
-  return sent.updatedAt === stored.updatedAt
-    ? sent.deviceId > stored.deviceId
-    : sent.updatedAt > stored.updatedAt;
-}
 
 /** The team keeps the device's stamp, so that edits queued behind its creation are still newer than it. */
 export const createTeam = callable('createTeam', async (input, { uid }) => {
@@ -35,7 +30,7 @@ export const createTeam = callable('createTeam', async (input, { uid }) => {
 
     // A device that never heard the first answer repeats the call with any edits made since.
     const stored = teamSchema.parse(existing.data());
-    if (isNewer(team, stored)) tx.set(ref, { ...team, createdAt: stored.createdAt, syncedAt });
+    if (compareStamps(team, stored) > 0) tx.set(ref, { ...team, createdAt: stored.createdAt, syncedAt });
     return { inviteCode };
   });
 });

@@ -1,3 +1,4 @@
+import { DELETE_ACCOUNT_SECONDS } from '../../src/types/calls';
 import { teamSchema, type Team } from '../../src/types/records';
 import { db } from './common/admin';
 import { callable } from './common/callable';
@@ -9,9 +10,6 @@ import { serverStamp, teams } from './common/teams';
 import { findUser, removeUser } from './common/users';
 
 const RECENT_SIGN_IN_MS = 5 * 60 * 1000;
-
-/** Several seasons of plays take longer to delete than the default minute. */
-const TIMEOUT_SECONDS = 540;
 
 type IsConfirmed = (team: Team) => boolean;
 
@@ -74,5 +72,5 @@ export const deleteAccount = callable(
     await eraseContent(token.uid, () => true);
     return null;
   },
-  { timeoutSeconds: TIMEOUT_SECONDS },
+  { timeoutSeconds: DELETE_ACCOUNT_SECONDS },
 );

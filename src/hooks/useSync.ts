@@ -38,6 +38,12 @@ export function useDiscardBlockedWork(): () => void {
   return () => discardBlockedWork(store);
 }
 
+/** Rejects when the server cannot be asked for its copies. */
+export function useDiscardRejected(): () => Promise<void> {
+  const { sync } = useSession();
+  return () => sync.discardRejected();
+}
+
 /** How far a first sync has come, from 0 to 1, or null when none is under way. */
 export function useFirstSync(): number | null {
   const [hasWaited, setWaited] = useState(false);

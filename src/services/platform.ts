@@ -27,7 +27,6 @@ export interface Haptics {
 }
 
 export interface PickedFile {
-  name: string;
   /** In bytes, known before the file is read. */
   size: number;
   bytes(): Promise<Uint8Array>;

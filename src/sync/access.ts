@@ -8,6 +8,7 @@ import {
   type Notes,
 } from '../store/ledger';
 import type { Store } from '../store/store';
+import type { Summary } from '../store/summary';
 import { canEdit } from '../types/account';
 
 export function noteTeam(store: Store, teamId: string, notes: Notes): void {
@@ -42,14 +43,18 @@ export async function dropTeam(store: Store, teamId: string): Promise<void> {
   }
 }
 
-/**
- * Gives up the uploads that wait on teams which the user can no longer edit. A viewer gets the cloud's copy back.
- * A game that was never queued for upload stays.
- */
+/** Unsent work for a team that the user can no longer edit. A local-only game counts once it cannot be opened either. */
+export function isBlocked(store: Store, { teamId, unsent, localOnly }: Summary): boolean {
+  const role = store.roleIn(teamId);
+  return unsent > 0 && (localOnly ? !role : !canEdit(role));
+}
+
+/** A viewer gets the cloud's copy back. */
 export function discardBlockedWork(store: Store): void {
-  for (const [key, { teamId, unsent, localOnly }] of [...store.summaries]) {
+  for (const [key, summary] of [...store.summaries]) {
+    if (!isBlocked(store, summary)) continue;
+    const { teamId } = summary;
     const { role, playerId } = store.get(teamKey(teamId))?.notes ?? {};
-    if (unsent === 0 || localOnly || canEdit(role)) continue;
     if (role) store.cursors.rewind(teamId);
     store.forget(key);
     if (role) noteTeam(store, teamId, { role, playerId });

@@ -7,7 +7,7 @@ import { replayOf } from '../store/views';
 
 /**
  * Whoever deleted a game on another device never saw the plays that this one had not sent.
- * If there are any, the game lives on here as a copy that only the user uploads or deletes.
+ * If there are any, the game lives on here as a local-only copy.
  */
 export function rescueUnsentGame(store: Store, ledger: Ledger): void {
   const { deviceId, newId, clock } = store.env;

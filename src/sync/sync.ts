@@ -3,11 +3,11 @@ import type { Connectivity, Unsubscribe } from '../services/platform';
 import type { ServerService } from '../services/server';
 import type { LedgerKey } from '../store/ledger';
 import type { Store } from '../store/store';
-import { canEdit } from '../types/account';
 import type { SyncFailure, SyncState } from '../types/views';
 import { Emitter } from '../utils/emitter';
+import { isBlocked } from './access';
 import { Memberships } from './memberships';
-import { clearRejections } from './merge';
+import { discardRejected, offerRejectedAgain } from './rejections';
 import { UploadQueue } from './uploadQueue';
 
 interface SyncServices {
@@ -91,8 +91,8 @@ export class Sync extends Emitter {
 
   failureOf(key: LedgerKey): SyncFailure | null {
     const summary = this.store.summaries.get(key);
+    if (summary && isBlocked(this.store, summary)) return 'notEditor';
     if (!summary || summary.unsent === 0 || summary.localOnly) return null;
-    if (!canEdit(this.store.roleIn(summary.teamId))) return 'notEditor';
     if (summary.rejected > 0) return 'rejected';
     const queue = this.running?.queue;
     return queue?.hasGivenUp && queue.isHeldUp(key, summary.teamId) ? 'unreachable' : null;
@@ -114,11 +114,12 @@ export class Sync extends Emitter {
 
   /** A retry by hand also offers again what the server rejected. */
   async retry(): Promise<void> {
-    const { store } = this;
-    for (const [key, { rejected }] of store.summaries) {
-      if (rejected > 0) await store.using(key, (ledger) => ledger && store.put(clearRejections(ledger)));
-    }
+    await offerRejectedAgain(this.store);
     this.services.cloud.reconnect().catch(() => undefined);
     this.restart();
+  }
+
+  discardRejected(): Promise<void> {
+    return discardRejected(this.store, this.services.cloud);
   }
 }

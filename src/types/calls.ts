@@ -5,6 +5,9 @@ import { teamSchema } from './records';
 
 export const INVITE_CODE_LENGTH = 6;
 
+/** Several seasons of plays take longer to delete than a function's default minute. */
+export const DELETE_ACCOUNT_SECONDS = 540;
+
 /** Codes ignore case and spaces. */
 const inviteCodeField = z
   .string()

@@ -1,6 +1,6 @@
 import type { CloudService } from '../../src/services/cloud';
 import { ServiceError } from '../../src/services/errors';
-import { compareStamps } from '../../src/sync/merge';
+import { compareStamps } from '../../src/utils/stampOrder';
 import { canEdit } from '../../src/types/account';
 import { KINDS, recordSchemas } from '../../src/types/records';
 import type { FakeClock } from './fakeDevice';

@@ -1,9 +1,9 @@
 import type { UserRecord } from 'firebase-admin/auth';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import type { Membership, Role } from '../../../src/types/account';
+import { displayNameOf } from '../../../src/utils/displayName';
 import { db } from './admin';
 import { refusal } from './refusal';
-import { displayNameOf } from './users';
 
 export const memberships = db.collection('memberships') as CollectionReference<Membership, Membership>;
 

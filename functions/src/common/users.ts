@@ -1,5 +1,4 @@
 import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
-import { MAX_NAME_LENGTH } from '../../../src/types/fields';
 import { auth } from './admin';
 import { refusal } from './refusal';
 
@@ -21,10 +20,4 @@ export async function requireUser(uid: string): Promise<UserRecord> {
 
 export async function removeUser(uid: string): Promise<void> {
   await auth.deleteUser(uid).catch(nullIfGone);
-}
-
-/** Someone who signed in by link has no name, so the local part of their address stands in. */
-export function displayNameOf(user: UserRecord): string {
-  const name = user.displayName?.trim() || user.email?.split('@')[0] || '';
-  return [...name].slice(0, MAX_NAME_LENGTH).join('').trimEnd();
 }

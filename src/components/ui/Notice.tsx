@@ -1,3 +1,4 @@
+import castArray from 'lodash/castArray';
 import type { ReactElement } from 'react';
 import { TARGET, type Tone } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
@@ -21,7 +22,7 @@ interface NoticeProps extends SurfaceProps {
   message: string;
   detail?: string;
   icon?: IconName;
-  action?: NoticeAction;
+  action?: NoticeAction | NoticeAction[];
 }
 
 export function Notice({
@@ -52,18 +53,24 @@ export function Notice({
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </Box>
       {action && (
-        <Press
-          role="button"
-          {...action}
-          minHeight={TARGET}
-          minWidth={TARGET}
-          paddingHorizontal="m"
-          justifyContent="center"
-        >
-          <Text variant="captionStrong" color={tone} textDecorationLine="underline">
-            {action.label}
-          </Text>
-        </Press>
+        <Box>
+          {castArray(action).map(({ label, onPress }) => (
+            <Press
+              key={label}
+              role="button"
+              label={label}
+              onPress={onPress}
+              minHeight={TARGET}
+              minWidth={TARGET}
+              paddingHorizontal="m"
+              justifyContent="center"
+            >
+              <Text variant="captionStrong" color={tone} textDecorationLine="underline">
+                {label}
+              </Text>
+            </Press>
+          ))}
+        </Box>
       )}
     </Surface>
   );

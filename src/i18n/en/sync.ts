@@ -7,7 +7,8 @@ export const sync = {
       'Some of your work is for a team that you can no longer edit. It stays on this device, and uploads if you become an editor again.',
   },
   discardTitle: 'Discard that work?',
-  discardMessage:
+  discardRejected: 'What the server rejected will be gone for good, and the team’s version takes its place.',
+  discardBlocked:
     'It was never uploaded, so it will be gone for good. Work for teams that you can edit is kept.',
   offline: 'You are offline. Everything works, and uploads when you reconnect.',
   expired: 'Your sign-in has ended, so nothing is syncing. Your work is safe on this device.',

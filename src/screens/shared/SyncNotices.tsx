@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { EmptyState, Notice, ProgressBar, useConfirm } from '../../components/ui';
-import { useDiscardBlockedWork, useRetrySync, useSyncStatus } from '../../hooks/useSync';
+import { EmptyState, Notice, ProgressBar, useConfirm, useToast } from '../../components/ui';
+import { useDiscardBlockedWork, useDiscardRejected, useRetrySync, useSyncStatus } from '../../hooks/useSync';
 import { t } from '../../i18n';
+import { failureText } from '../../i18n/failureText';
 
 export function FirstSyncProgress({ progress }: { progress: number }): ReactElement {
   const { isOnline } = useSyncStatus();
@@ -20,8 +21,10 @@ export function FirstSyncProgress({ progress }: { progress: number }): ReactElem
 export function SyncNotice(): ReactElement | null {
   const { isOnline, isSessionExpired, failure, hasUnreadable, signInAgain } = useSyncStatus();
   const retry = useRetrySync();
-  const discard = useDiscardBlockedWork();
+  const discardBlocked = useDiscardBlockedWork();
+  const discardRejected = useDiscardRejected();
   const confirm = useConfirm();
+  const toast = useToast();
   const handleSignIn = (): void =>
     confirm({
       title: t('sync.signInTitle'),
@@ -32,10 +35,13 @@ export function SyncNotice(): ReactElement | null {
   const handleDiscard = (): void =>
     confirm({
       title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
+      message: t(failure === 'rejected' ? 'sync.discardRejected' : 'sync.discardBlocked'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
-      onConfirm: discard,
+      onConfirm:
+        failure === 'rejected'
+          ? () => void discardRejected().catch((error: Error) => toast({ message: failureText(error) }))
+          : discardBlocked,
     });
 
   if (isSessionExpired && isOnline) {
@@ -49,9 +55,8 @@ export function SyncNotice(): ReactElement | null {
   }
   if (!isOnline) return <Notice tone="accent" icon="cloud-offline-outline" message={t('sync.offline')} />;
   if (!failure) return hasUnreadable ? <Notice tone="danger" message={t('sync.unreadable')} /> : null;
-  const action =
-    failure === 'notEditor'
-      ? { label: t('common.discard'), onPress: handleDiscard }
-      : { label: t('common.retry'), onPress: retry };
+  const retrying = { label: t('common.retry'), onPress: retry };
+  const discarding = { label: t('common.discard'), onPress: handleDiscard };
+  const action = { unreachable: retrying, notEditor: discarding, rejected: [retrying, discarding] }[failure];
   return <Notice tone="danger" message={t(`sync.failure.${failure}`)} action={action} />;
 }

@@ -25,7 +25,7 @@ export const sharing: Sharing = {
     const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
     if (!asset) return null;
     const file = asset.file ?? new File(asset.uri);
-    return { name: asset.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
+    return { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
   },
 
   shareFile: async (outgoing) => {

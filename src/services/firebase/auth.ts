@@ -17,17 +17,15 @@ import {
 import attempt from 'lodash/attempt';
 import { Platform } from 'react-native';
 import type { User } from '../../types/account';
-import { MAX_NAME_LENGTH } from '../../types/fields';
+import { displayNameOf } from '../../utils/displayName';
 import type { AuthService } from '../auth';
 import { rethrow } from './errors';
 
 function toUser({ uid, email, displayName, metadata }: FirebaseUser): User {
-  const address = email ?? '';
   return {
     id: uid,
-    email: address,
-    // An account made through a sign-in link has no name.
-    displayName: displayName ?? address.replace(/@.*/, '').slice(0, MAX_NAME_LENGTH),
+    email: email ?? '',
+    displayName: displayNameOf({ displayName, email }),
     createdAt: Date.parse(metadata.creationTime ?? '') || 0,
   };
 }

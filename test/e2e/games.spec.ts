@@ -25,6 +25,9 @@ test('a game is scheduled under the last tournament, and the list groups by day 
   await phone.tap('New game', 'Start game');
   await expect(phone.role('alert')).toHaveText('Enter a name.');
   await phone.fill('Opponent', 'Sawmill');
+  await phone.choose('Juniors');
+  await expect(phone.role('textbox', /^Tournament/)).toHaveValue('');
+  await phone.choose('Riverside');
   await phone.tap('Next week');
   await phone.choose(format(day, 'EEEE, MMMM d, yyyy'));
   await phone.tap('Schedule game');

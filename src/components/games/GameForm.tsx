@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n';
@@ -57,7 +57,9 @@ export function GameForm({
 }: GameFormProps): ReactElement {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...initial, tournament: initial.tournament ?? '' },
+    // Untouched fields follow `initial`, which changes with the chosen team or with an edit made elsewhere.
+    values: { ...initial, tournament: initial.tournament ?? '' },
+    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true },
   });
   const { value: gameTo, onChange: onGameToChange } = useController({ control, name: 'gameTo' }).field;
   const { value: lineSize, onChange: onLineSizeChange } = useController({
@@ -67,10 +69,9 @@ export function GameForm({
   const { value: startedAt, onChange: onStartChange } = useController({ control, name: 'startedAt' }).field;
   const ratioRule = useWatch({ control, name: 'ratioRule' });
   const saveOnce = useDiscardGuard(formState.isDirty);
-  const [opened] = useState(initial);
   const handleSave = handleSubmit((entered) => {
     const values: Values = isMixed ? entered : { ...entered, ratioRule: 'none' };
-    saveOnce(() => onSubmit(values, changesFrom(opened, values)));
+    saveOnce(() => onSubmit(values, changesFrom(initial, values)));
   });
 
   return (

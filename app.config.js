@@ -1,6 +1,7 @@
 const { withGradleProperties } = require('expo/config-plugins');
 
 const APP_ID = 'app.brickmark.tracker';
+const BUILD_NUMBER = 1;
 const TEAL = '#00766C';
 
 // Firebase sends sign-in links through the project's Hosting domain, under this path.
@@ -30,12 +31,14 @@ module.exports = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // A restored backup would give two phones one device id, and their plays could not be told apart.
     allowBackup: false,
     adaptiveIcon: {

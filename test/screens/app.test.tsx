@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Linking } from 'react-native';
 import { TeamRow } from '../../src/components/teams/TeamRow';
 import { launch, layOut, shown, tap } from './launch';
 
@@ -47,9 +47,8 @@ test('a game is tracked to its recap and its plays, with the screen awake and ha
 test('a pull timer that was left running does not come back with Undo', async () => {
   await launch();
   await tap(/^vs Ironwood/, 'Pull', 'They turned it');
-  await waitFor(
-    () => expect(screen.queryByLabelText('Brick', { includeHiddenElements: true })).not.toBeOnTheScreen(),
-    { timeout: 10_000 },
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Brick', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
   await tap('Undo');
   expect(screen.getByLabelText('Puller')).toBeOnTheScreen();
@@ -90,4 +89,11 @@ test('a screen that crashes offers to try again, and loses nothing', async () =>
   await tap('Try again');
   await shown('2–2');
   logged.mockRestore();
+});
+
+test('Settings opens the privacy policy that the build names', async () => {
+  process.env.EXPO_PUBLIC_PRIVACY_URL = 'https://brickmark.test/privacy';
+  await launch({ link: 'settings' });
+  await tap('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://brickmark.test/privacy');
 });

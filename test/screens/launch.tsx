@@ -51,8 +51,7 @@ export async function launch({
   return services;
 }
 
-export const shown = async (text) =>
-  expect((await screen.findAllByText(text, {}, { timeout: 10_000 }))[0]).toBeOnTheScreen();
+export const shown = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
 /** Jest has no layout pass, and some views wait for theirs. */
 export function layOut() {
@@ -63,7 +62,7 @@ export function layOut() {
 
 export async function tap(...labels) {
   for (const label of labels) {
-    const found = await screen.findAllByLabelText(label, {}, { timeout: 10_000 });
+    const found = await screen.findAllByLabelText(label);
     await act(async () => fireEvent.press(found.at(-1)));
   }
 }

@@ -57,7 +57,7 @@ async function launch() {
       </ServicesContext>
     ),
   });
-  await waitFor(() => expect(result.current).toBeTruthy(), { timeout: 20_000 });
+  await waitFor(() => expect(result.current).toBeTruthy());
   const stored = async () => {
     await clock.advance(60_000);
     return Object.values(await recordsOn(await openStore({ storage })));

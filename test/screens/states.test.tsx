@@ -59,7 +59,7 @@ test.each([
   };
   const link = linkTo(path, { teamId: team.id, gameId: game.id, playerId: team.idOf('A') });
   await launch({ team, link, beforeStart: slowDown });
-  expect(await screen.findByLabelText('Loading', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
 
   await act(async () => giveUp(new Error('Disk error')));
   await shown('Could not open this');

@@ -10,5 +10,6 @@ export const settings = {
   autoUploadOn: 'Games upload as you track',
   autoUploadOff: 'You upload each new game',
   account: 'Account',
+  privacy: 'Privacy policy',
   version: 'Brickmark {{version}}',
 } as const;

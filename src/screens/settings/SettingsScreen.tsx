@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { AccountCard } from '../../components/settings/AccountCard';
 import { Preferences } from '../../components/settings/Preferences';
-import { Box, Press, Screen, Section, Text, useConfirm } from '../../components/ui';
-import { TARGET } from '../../config/theme';
+import { SmallLink } from '../../components/settings/SmallLink';
+import { Box, Screen, Section, Text, useConfirm } from '../../components/ui';
 import { useSignOut } from '../../hooks/useAccount';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { useUnsentWarning } from '../../hooks/useUnsentWarning';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
   const unsent = useUnsentWarning();
   const signOut = useSignOut();
   const confirm = useConfirm();
+  const privacyUrl = process.env.EXPO_PUBLIC_PRIVACY_URL;
 
   const handleSignOut = (): void =>
     confirm({
@@ -38,18 +40,18 @@ export function SettingsScreen(): ReactElement {
         <AccountCard user={user} onSignOut={handleSignOut} />
       </Section>
       <Box alignItems="center" marginTop="m">
-        <Press
+        <SmallLink
           role="button"
           label={t('account.delete.title')}
           onPress={() => navigation.navigate('DeleteAccount')}
-          minHeight={TARGET}
-          paddingHorizontal="l"
-          justifyContent="center"
-        >
-          <Text variant="caption" textDecorationLine="underline">
-            {t('account.delete.title')}
-          </Text>
-        </Press>
+        />
+        {privacyUrl ? (
+          <SmallLink
+            role="link"
+            label={t('settings.privacy')}
+            onPress={() => void Linking.openURL(privacyUrl)}
+          />
+        ) : null}
         <Text variant="small">{t('settings.version', { version: Constants.expoConfig?.version ?? '' })}</Text>
       </Box>
     </Screen>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { attendanceHistory, type MarkedSession, type PlayerAttendance } from '../../engine/attendance';
 import { t } from '../../i18n';
 import { SESSION_TYPES, type Player, type Session } from '../../types/records';
-import { Box, CardList, Chip, ChipGroup, EmptyState, Section, SegmentedControl } from '../ui';
+import { Box, CardList, Chip, ChipGroup, EmptyState, joinDetails, Section, SegmentedControl } from '../ui';
 import { PlayerRateRow } from './PlayerRateRow';
 import { SessionRow } from './SessionRow';
 
@@ -48,7 +48,9 @@ export function AttendanceHistory({
           ))}
         </ChipGroup>
       </Box>
-      <Section label={t('attendance.sessions', { count: shown.length })} />
+      <Section
+        label={joinDetails([t('attendance.sessions', { count: shown.length }), t('stats.filter.season.all')])}
+      />
     </>
   );
 

@@ -14,11 +14,11 @@ import { pageStyles } from './layout';
 
 const OpenSheetsContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
-/** Android has no modal views, so TalkBack is kept off the screens behind a sheet by hiding them from it. */
+/** A phone ignores `aria-modal` on a view, so the screens behind a sheet are hidden from its screen reader. */
 export function useCoverScreens(): void {
   const setOpenSheets = useContext(OpenSheetsContext);
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS === 'web') return undefined;
     setOpenSheets((count) => count + 1);
     return () => setOpenSheets((count) => count - 1);
   }, [setOpenSheets]);

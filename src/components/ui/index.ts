@@ -1,3 +1,4 @@
+export { Announcement } from './Announcement';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button } from './Button';

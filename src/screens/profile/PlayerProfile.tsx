@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pager } from '../../components/profile/Pager';
 import { PlayerSeason } from '../../components/profile/PlayerSeason';
 import { TurnButtons } from '../../components/profile/TurnButtons';
-import { Deferred, IconButton, Screen, useAnnounce, useStableHandler } from '../../components/ui';
+import { Announcement, Deferred, IconButton, Screen, useStableHandler } from '../../components/ui';
 import { useSeasonActivity } from '../../hooks/useFilters';
 import { useGamesStats } from '../../hooks/useStats';
 import { t } from '../../i18n';
@@ -26,7 +26,6 @@ export function PlayerProfile({ player, view, onTurnTo }: PlayerProfileProps): R
   const { filter, games, sessions } = useSeasonActivity(team);
   const stats = useGamesStats(games);
   const links = useStatLinks(team.id);
-  useAnnounce(player.name);
 
   // The roster lists active and archived players apart, and the profiles follow the list that this one is in.
   const listed = players.filter(({ active }) => active === player.active);
@@ -53,7 +52,14 @@ export function PlayerProfile({ player, view, onTurnTo }: PlayerProfileProps): R
 
   return (
     <Screen title={t('profile.title')} wide actions={editButton}>
-      <Pager items={listed} index={index} renderPage={renderPage} onTurn={handleTurn}>
+      <Announcement text={player.name} />
+      <Pager
+        key={String(player.active)}
+        items={listed}
+        index={index}
+        renderPage={renderPage}
+        onTurn={handleTurn}
+      >
         <TurnButtons index={index} count={listed.length} onTurn={handleTurn} />
         <Deferred>
           {stats.state === 'ready' && (

@@ -46,7 +46,12 @@ export function PlayerTable({ rows, basis, sort, onSort, onOpenPlayer }: PlayerT
         ))}
       </Surface>
       <ScrollView horizontal contentContainerStyle={styles.grow}>
-        <View role="table" aria-label={t('stats.table.label')} style={styles.grow}>
+        <View
+          role="table"
+          aria-label={t('stats.table.label')}
+          aria-busy={shown.length < rows.length}
+          style={styles.grow}
+        >
           <Box role="row" flexDirection="row">
             {COLUMNS.map(({ stat, name, short, width }) => (
               <View key={stat} role="columnheader" style={width}>

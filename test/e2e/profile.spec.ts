@@ -59,15 +59,15 @@ test('swipes and arrows move along the active roster, and a viewer cannot edit',
 
   // The swipe starts on a figure, which must not take it for a tap.
   const figures = phone.button(/^Goals: /).locator('..');
+  const atRest = (await figures.boundingBox()).x;
   for (const [direction, name] of [
     ['left', 'Ben'],
     ['left', 'Dan'],
     ['right', 'Ben'],
   ] as const) {
-    // Hovering waits for the page to settle after the last swipe.
-    await figures.hover();
     await phone.swipe(figures, direction);
     await expect(phone.role('heading', name)).toBeVisible();
+    await expect.poll(async () => (await figures.boundingBox()).x).toBe(atRest);
   }
   await expect(phone.button('Assists: 1')).toBeVisible();
 

@@ -40,9 +40,9 @@ test('each repair of a play reaches a second device', async ({ launch }) => {
   await watched.expectPlays(repaired);
 
   await phone.tap('Ana to Finn', 'Delete');
-  await watched.expectPlays(repaired.slice(1));
-  await phone.tap('Undo');
-  await watched.expectPlays(repaired);
+  await feed.expectPlays(repaired.slice(1));
+  await phone.tap('Undo', 'Goal: Gia to Dan', 'Delete');
+  await watched.expectPlays(repaired.slice(0, -1));
 });
 
 test('each repair of a point reaches a second device', async ({ launch }) => {

@@ -44,6 +44,7 @@ test('the last session opens with no backend, and works on when the service has 
 }) => {
   const { owner } = await seed(new TeamBuilder());
   const phone = await launch(owner);
+  await expect(phone.button('Riverside, Owner')).toBeVisible();
   await phone.blockBackend();
   await phone.open('/');
   await expect(phone.button('Riverside, Owner')).toBeVisible();

@@ -1,6 +1,7 @@
 // Opens every screen and checks it with axe. With SCREENSHOTS=folder it also saves a picture of each,
 // and each role walks them in every theme at every size.
 import AxeBuilder from '@axe-core/playwright';
+import once from 'lodash/once';
 import { randomUUID } from 'node:crypto';
 import { generateTeam } from '../../dev/demo/team';
 import { expect, newUser, seed, test } from './support/fixtures';
@@ -17,12 +18,12 @@ const THEMES = ['Standard', 'Dark', 'Sunlight'];
 const LOOKS = THEMES.flatMap((theme) => SIZES.map((size) => [theme, size]));
 const looksFor = (at: number) => (SCREENSHOTS ? LOOKS : [[THEMES[at], SIZES[at]]]);
 
-/** A team whose last game is in its final point. */
-function teamInPlay() {
-  const records = generateTeam({ seed: randomUUID(), year: 2026, gamesPerSeason: SCREENSHOTS ? 8 : 2 });
+/** A team whose last game is in its final point. Walks share it, since every record slows the emulator. */
+const teamInPlay = once(() => {
+  const records = generateTeam({ seed: randomUUID(), year: 2026, gamesPerSeason: SCREENSHOTS ? 6 : 2 });
   records.actions.pop();
-  return records;
-}
+  return seed({ records });
+});
 
 /** Each stop is its name and the taps that lead there from the stop before. */
 function stopsFor(role: string) {
@@ -44,7 +45,8 @@ function stopsFor(role: string) {
       ['game-menu', 'Game menu'],
       ['new-game', 'Close', 'Back', 'New game'],
       ['line-picker', ['Opponent', 'Sawmill'], 'Start game', 'O line'],
-      ['tracker', 'Start point'],
+      ['pull', 'Start point'],
+      [null, 'Undo'],
     ),
     ['teams', 'Back', 'Teams'],
     ['join', 'Join with code'],
@@ -101,9 +103,12 @@ async function act(phone: Phone, step) {
   const within = (await phone.dialog.isVisible()) ? phone.dialog : phone.page;
   const named = (role) => within.getByRole(role, { name: step, exact: true });
   await named('button').or(named('tab')).first().click();
-  await expect(phone.page.locator('[role=dialog][aria-hidden=true]')).toHaveCount(0);
   if (within !== phone.page) await expect(phone.dialog).toBeHidden();
 }
+
+/** A sheet or the line picker leaves the tab order a moment after it is hidden. */
+const STILL_IN_TAB_ORDER =
+  '[role=dialog][aria-hidden=true], [aria-hidden=true] [aria-label="Start point"]:not([inert] *):visible';
 
 async function walk(phone: Phone, walker: string, theme: string, stops) {
   test.setTimeout(300_000);
@@ -115,6 +120,7 @@ async function walk(phone: Phone, walker: string, theme: string, stops) {
     for (const step of steps) await act(phone, step);
     if (!name) continue;
     await phone.page.waitForTimeout(SCREENSHOTS ? 600 : 200);
+    await expect(phone.page.locator(STILL_IN_TAB_ORDER)).toHaveCount(0);
     if (SCREENSHOTS)
       await phone.page.screenshot({ path: `${SCREENSHOTS}/${walker}-${theme}-${width}/${name}.png` });
     const { violations } = await new AxeBuilder({ page: phone.page })
@@ -139,7 +145,7 @@ const sized = ([width, height]) => ({ viewport: { width, height } });
 for (const [at, role] of ROLES.entries()) {
   for (const [theme, size] of looksFor(at)) {
     test(title(role, theme, size), async ({ launch }) => {
-      const users = await seed({ records: teamInPlay() });
+      const users = await teamInPlay();
       await walk(await launch(users[role], sized(size)), role, theme, stopsFor(role));
     });
   }

@@ -23,6 +23,7 @@ export async function readStat(phone: Phone, stat: Stat) {
 export async function readPlayerTable(phone: Phone) {
   const table = phone.role('table', 'Player stats');
   await expect(table.or(phone.role('heading', 'No player stats'))).toBeVisible();
+  await expect(phone.page.locator('[role=table][aria-busy=true]')).toHaveCount(0);
   const rows = await table.locator('[role=row][aria-label]').evaluateAll((elements) =>
     elements.map((row) => ({
       name: row.ariaLabel,

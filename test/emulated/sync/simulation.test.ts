@@ -104,6 +104,13 @@ function openInspector() {
   };
 }
 
+// A cold function could outlast every retry on the fast clock. This call is refused, but starts it.
+beforeAll(() =>
+  createServerService(openClients().functions)
+    .call('createTeam', {})
+    .catch(() => undefined),
+);
+
 test.each(SEEDS)('three devices converge on the real rules with nothing lost (seed %i)', async (seed) => {
   const email = `${randomUUID()}@brickmark.test`;
   const { user } = await createUserWithEmailAndPassword(openClients().auth, email, DEMO_PASSWORD);

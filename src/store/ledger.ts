@@ -136,6 +136,14 @@ export function withEntries(ledger: Ledger, entries: readonly Entry[]): Ledger {
   return isDeletedGame(changed) ? { ...ledger, records: { ...NO_RECORDS, games: records.games } } : changed;
 }
 
+/** Leaves no tombstone, so it suits only a record that the cloud never had. */
+export function withoutEntry(ledger: Ledger, entry: Entry): Ledger {
+  const { kind, record } = entry;
+  const { [groupOf(entry)]: group = NONE, ...others } = ledger.records[kind];
+  const kept = group.filter(({ id }) => id !== record.id).map((each) => entryOf(kind, each));
+  return withEntries({ ...ledger, records: { ...ledger.records, [kind]: others } }, kept);
+}
+
 export function withNotes(ledger: Ledger, notes: Notes): Ledger {
   const isSame = (Object.keys(notes) as (keyof Notes)[]).every((name) => notes[name] === ledger.notes[name]);
   return isSame ? ledger : { ...ledger, notes: { ...ledger.notes, ...notes } };

@@ -45,15 +45,16 @@ export async function dropTeam(store: Store, teamId: string): Promise<void> {
 
 /** Unsent work for a team that the user can no longer edit. A local-only game counts once it cannot be opened either. */
 export function isBlocked(store: Store, { teamId, unsent, localOnly }: Summary): boolean {
+  // The role was stored with the team, and is unknown until the server repeats it.
+  if (store.unreadable > 0 && !store.get(teamKey(teamId))) return false;
   const role = store.roleIn(teamId);
   return unsent > 0 && (localOnly ? !role : !canEdit(role));
 }
 
 /** A viewer gets the cloud's copy back. */
 export function discardBlockedWork(store: Store): void {
-  for (const [key, summary] of [...store.summaries]) {
-    if (!isBlocked(store, summary)) continue;
-    const { teamId } = summary;
+  const blocked = [...store.summaries].filter(([, summary]) => isBlocked(store, summary));
+  for (const [key, { teamId }] of blocked) {
     const { role, playerId } = store.get(teamKey(teamId))?.notes ?? {};
     if (role) store.cursors.rewind(teamId);
     store.forget(key);

@@ -157,3 +157,25 @@ test('a removed editor loses the team, and their unsent work uploads once they e
   await expect.poll(uploaded).toBe(1);
   await expect(editor.button('Riverside, Editor')).toContainText('15 players');
 });
+
+test('a rename that the server rejects after a hand-over can be discarded', async ({ launch }) => {
+  const team = new TeamBuilder();
+  const { owner } = await seed(team);
+  const [offline, online] = await Promise.all([launch(owner), launch(owner)]);
+  await offline.setOffline(true);
+  await offline.tap('Riverside, Owner', 'Team menu', 'Members', 'Team details');
+  await offline.fill('Team name', 'Lakeside');
+  await offline.tap('Save', 'Back', 'Back');
+
+  await online.open(`/teams/${team.id}/members`);
+  await online.tap('Eddie Editor, Editor', 'Hand over the team', 'Hand over');
+  await expect(online.button('Leave team')).toBeVisible();
+
+  await offline.setOffline(false);
+  await expect(offline.role('alert')).toContainText('The server rejected a change');
+  await expect(offline.button('Lakeside, Editor')).toBeVisible();
+  await offline.tap('Discard');
+  await offline.tapInDialog('Discard');
+  await expect(offline.button('Riverside, Editor')).toBeVisible();
+  await expect(offline.role('alert')).toHaveCount(0);
+});

@@ -1,4 +1,3 @@
-import omitBy from 'lodash/omitBy';
 import { generateTeam } from '../../../dev/demo/team';
 import { createGame, deleteGame, endGame, updateGame, uploadGame } from '../../../src/store/commands/games';
 import { deletePlay, deletePoint, editPlay, keepDeletedPoint } from '../../../src/store/commands/repairs';
@@ -133,13 +132,23 @@ test('discarding what was rejected brings the cloud’s version back', async () 
   await run(phone, logPlay, 'stall');
   await clock.advance(10_000);
   await Promise.all([phone.sync.discardRejected(), clock.advance(10_000)]);
-  expect(omitBy(await recordsOn(phone.store), 'deleted')).toEqual(before);
+  expect(await recordsOn(phone.store)).toEqual(before);
 
   await phone.store.using(key, () => deleteGame(phone.store, game.id));
   await clock.advance(10_000);
   await Promise.all([phone.sync.discardRejected(), clock.advance(10_000)]);
   expect(await recordsOn(phone.store)).toEqual(before);
   expect(phone.sync.stateOf(key)).toBe('synced');
+});
+
+test('a game that was rejected whole is kept on the device when rejections are discarded', async () => {
+  const phone = await device();
+  server.refuses = () => true;
+  const { id } = createGame(phone.store, team.id, game, true);
+  await clock.advance(10_000);
+  expect(phone.sync.stateOf(gameKey(id))).toBe('failed');
+  await phone.sync.discardRejected();
+  expect([phone.sync.stateOf(gameKey(id)), phone.store.games.length]).toEqual(['local', 2]);
 });
 
 test('a team that the server cannot make holds no other upload up', async () => {

@@ -8,7 +8,7 @@ import { halfTimeText } from './HalfTimeOptions';
 interface GameRulesProps {
   replay: GameReplay;
   isCapPending: boolean;
-  /** A cap waits for the point's end on the device that called it, so only the tracking one may. */
+  /** Only the device that called a cap keeps it in step with the score, so it must be the tracking one. */
   isTrackedElsewhere: boolean;
   onChange: (changes: Partial<Pick<Game, 'gameTo' | 'playersOnField'>>) => void;
   onCap: () => void;
@@ -27,7 +27,7 @@ export function GameRules({
   const { game, status, current } = replay;
   const isOn = status !== 'final';
   const nextScore = capScore(replay);
-  const canCap = status === 'live' && nextScore < (game.gameTo ?? MAX_GAME_TO);
+  const canCap = status === 'live' && !isTrackedElsewhere && nextScore < (game.gameTo ?? MAX_GAME_TO);
   return (
     <Card>
       {isOn && game.gameTo !== null && (
@@ -45,7 +45,7 @@ export function GameRules({
           }
         />
       )}
-      {current && !isTrackedElsewhere && (canCap || isCapPending) && (
+      {current && (canCap || isCapPending) && (
         <SwitchRow
           icon="timer-outline"
           title={t('games.menu.cap')}

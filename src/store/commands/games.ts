@@ -78,9 +78,6 @@ export function toggleCap(draft: Draft): void {
   if (!current) applyCap(draft, game.gameTo);
 }
 
-/** Stands for the next point to start, in the note of a cap whose point was taken back. */
-export const NEXT_POINT = 'next';
-
 export function moveCap(draft: Draft, fromPointId: string, pointId: string): void {
   const { cap } = draft.ledger.notes;
   if (cap?.pointId === fromPointId) draft.note({ cap: { ...cap, pointId } });

@@ -95,6 +95,7 @@ export function restorePlay(draft: Draft, { action, endedAt }: DeletedPlay): boo
   const at = outcome.plays.findIndex((play) => play.action.seq === action.seq);
   const isTaken = at >= 0 && outcome.rivalRuns.length === 0;
   draft.create('actions', { ...action, seq: isTaken ? seqAt({ outcome, at }) : action.seq });
+  settleCap(draft);
   if (endedAt !== null) {
     endGame(draft);
     updateGame(draft, { endedAt });

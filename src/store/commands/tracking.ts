@@ -14,7 +14,7 @@ import {
 } from '../../types/records';
 import type { Draft } from '../draft';
 import { liveGameOf } from '../live';
-import { moveCap, NEXT_POINT, replayIn, resumeGame, settleCap, takeOver } from './games';
+import { moveCap, replayIn, resumeGame, settleCap, takeOver } from './games';
 import { createAction, createPoint, removePoint } from './points';
 
 // Each command checks the game as it is now, so a tap on a button that is about to be disabled does nothing.
@@ -27,11 +27,14 @@ function notePickup(draft: Draft, playerId: PlayerRef): void {
   draft.note({ pickup: { pointId: point.id, afterId, afterSubs: point.subs.length, playerId } });
 }
 
+/** Where a cap waits while its point is taken back, until a point starts there again. */
+const placeOf = ({ index }: Point): string => `index/${index}`;
+
 export function startPoint(draft: Draft, call: LineCall): void {
   const { game, status, current, points } = replayIn(draft);
   if (status === 'final' || current || !isValidLine(call.lineup, game.playersOnField)) return;
   const point = createPoint(draft, points.length, call);
-  moveCap(draft, NEXT_POINT, point.id);
+  moveCap(draft, placeOf(point), point.id);
   takeOver(draft);
   if (points.some(({ outcome }) => !outcome.isScoreOnly)) return;
   if (call.majority && points.length === 0) draft.update('games', game, { firstMajority: call.majority });
@@ -150,7 +153,7 @@ export function undo(draft: Draft): Partial<LineCall> | null {
   else if (hasPull(outcome.point)) draft.update('points', outcome.point, NO_PULL);
   else {
     removePoint(draft, outcome.point);
-    moveCap(draft, outcome.point.id, NEXT_POINT);
+    moveCap(draft, outcome.point.id, placeOf(outcome.point));
     return changesIn(outcome.point, replayIn(draft));
   }
   return null;

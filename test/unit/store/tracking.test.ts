@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { gameStats } from '../../../src/engine/stats';
 import { endGame, resumeGame, toggleCap, updateGame } from '../../../src/store/commands/games';
-import { editPlay } from '../../../src/store/commands/repairs';
+import { deletePlay, editPlay, restorePlay } from '../../../src/store/commands/repairs';
 import {
   giveDisc,
   logPlay,
@@ -97,6 +97,13 @@ test('a cap called between points follows a correction of the last goal', async 
   run(undo);
   run(logPlay, 'callahan', id('A'));
   expect(live().replay).toMatchObject({ status: 'live', game: { gameTo: 8 } });
+});
+
+test('a capped game plays on after an earlier goal is deleted and restored', async () => {
+  const { run, live, team } = await track(pointsTo(6, 4));
+  run(toggleCap);
+  run(restorePlay, run(deletePlay, team.records.actions.find(({ type }) => type === 'goal').id));
+  expect(live().replay).toMatchObject({ status: 'live', game: { gameTo: 7 } });
 });
 
 test('a cap outlasts taking its point’s start back', async () => {

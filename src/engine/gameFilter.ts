@@ -27,6 +27,7 @@ export function narrow(games: readonly GameSummary[], field: GameField, name: st
 }
 
 export interface TeamRecord extends Record<GameResult, number> {
+  live: number;
   scoreUs: number;
   scoreThem: number;
 }
@@ -38,6 +39,7 @@ export function recordOf(games: readonly GameSummary[]): TeamRecord {
     won: ending('won'),
     lost: ending('lost'),
     tied: ending('tied'),
+    live: games.filter(({ status }) => status === 'live').length,
     scoreUs: sumBy(games, 'scoreUs'),
     scoreThem: sumBy(games, 'scoreThem'),
   };

@@ -45,7 +45,7 @@ export function removeAbandonedListeners(
     const { pathname, searchParams: query } = new URL(path, 'http://emulator');
     const id = query.get('SID');
     if (!id || !pathname.endsWith('/Listen/channel')) return;
-    // The request that opens a channel has no id yet. It carries the first listener.
+    // The request that opens a channel has no id yet. Its listener, the cheap one on memberships, stays.
     const channel = channels.get(id) ?? {
       openRequests: 0,
       nextRequestId: 0,

@@ -19,7 +19,10 @@ function PointKey({ point, isInPlay, onOpen }: PointKeyProps): ReactElement {
   const { outcome, number } = point;
   const { result } = outcome;
   const kind = isBreak(outcome) ? 'break' : 'hold';
-  const short = t(`recap.chart.short.${isInPlay ? 'inPlay' : result === 'open' ? result : kind}`);
+  const short =
+    result === 'open'
+      ? t(`recap.chart.short.${isInPlay ? 'inPlay' : result}`)
+      : t(`recap.chart.short.${result}.${kind}`);
   const ending = result === 'open' ? short : t(`recap.chart.${result}.${kind}`);
   const score = scoreText(point);
   return (

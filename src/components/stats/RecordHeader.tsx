@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TeamRecord } from '../../engine/gameFilter';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
-import { Box, Text } from '../ui';
+import { Box, joinDetails, Text } from '../ui';
 
 function Headline({ name, value }: { name: string; value: string }): ReactElement {
   return (
@@ -16,11 +16,14 @@ function Headline({ name, value }: { name: string; value: string }): ReactElemen
 }
 
 export function RecordHeader({ record }: { record: TeamRecord }): ReactElement {
-  const { won, lost, tied } = record;
+  const { won, lost, tied, live } = record;
   return (
     <Box flexDirection="row" flexWrap="wrap" justifyContent="center" columnGap="xxxl" paddingVertical="m">
       <Headline
-        name={t(tied > 0 ? 'stats.recordWithTies' : 'stats.record')}
+        name={joinDetails([
+          t(tied > 0 ? 'stats.recordWithTies' : 'stats.record'),
+          live > 0 && t('stats.live', { count: live }),
+        ])}
         value={(tied > 0 ? [won, lost, tied] : [won, lost]).join('–')}
       />
       <Headline name={t('stats.goals')} value={scoreText(record)} />

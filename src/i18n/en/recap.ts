@@ -29,7 +29,12 @@ export const recap = {
     half: 'Half',
     marks: 'Marks are breaks',
     point: 'Point {{number}}, {{ending}}, {{score}}',
-    short: { hold: 'Hold', break: 'Break', open: 'No goal', inPlay: 'In play' },
+    short: {
+      us: { hold: 'Hold', break: 'Break' },
+      them: { hold: 'They held', break: 'Broken' },
+      open: 'No goal',
+      inPlay: 'In play',
+    },
     us: { hold: 'our hold', break: 'our break' },
     them: { hold: 'their hold', break: 'their break' },
   },

@@ -124,6 +124,7 @@ export const stats = {
     label: 'Games to include',
   },
   record: 'Won–lost',
+  live: '{{count}} live',
   recordWithTies: 'Won–lost–tied',
   goals: 'Goals for–against',
   games: 'Games',
@@ -141,7 +142,7 @@ export const stats = {
   },
   trend: {
     title: '{{name}} by game',
-    nothing: 'Nothing to chart: it is zero or blank in each of these games.',
+    nothing: 'This stat is zero or blank in each of these games.',
     choose: 'Stat to chart',
     alt: '{{name}} by game: {{values}}',
   },
@@ -166,8 +167,8 @@ export const stats = {
   },
   lines: {
     side: 'Kind of point',
-    holdRate: 'O points held',
-    breakRate: 'D points broken',
+    holdRate: 'Holds on O',
+    breakRate: 'Breaks on D',
     pairs: 'Best pairs',
     lines: 'Best lines',
     none: 'No such point has been won with a line on record.',

@@ -10,7 +10,7 @@ export const sync = {
   discardRejected: 'What the server rejected will be gone for good, and the team’s version takes its place.',
   discardBlocked:
     'It was never uploaded, so it will be gone for good. Work for teams that you can edit is kept.',
-  offline: 'You are offline. Everything works, and uploads when you reconnect.',
+  offline: 'You are offline. Carry on: your work uploads when you reconnect.',
   expired: 'Your sign-in has ended, so nothing is syncing. Your work is safe on this device.',
   signIn: 'Sign in',
   signInTitle: 'Sign in now?',

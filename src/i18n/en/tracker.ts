@@ -1,6 +1,6 @@
 export const tracker = {
   plays: 'Plays',
-  noPlayYet: 'No plays yet',
+  noPlayYet: 'No plays in this point yet',
   hasDisc: '{{name}} has the disc',
   whoPicksUp: 'Tap who picks it up',
   lastPlay: 'Last play: {{play}}',

@@ -104,7 +104,7 @@ export function LinePicker({
         {ratio && <RatioCount line={line} ratio={ratio} />}
         <LineShortcuts
           canClear={line.length > 0}
-          canFill={line.length < size}
+          canFill={line.length < Math.min(size, roster.length)}
           hasOLine={roster.some((player) => player.line === 'O')}
           hasDLine={roster.some((player) => player.line === 'D')}
           onClear={clear}

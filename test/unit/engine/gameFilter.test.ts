@@ -10,7 +10,7 @@ const games = [
 ].map((game) => team.replay(game));
 
 test('a live game adds its goals to the record, but no result', () => {
-  expect(recordOf(games)).toEqual({ won: 1, lost: 1, tied: 1, scoreUs: 35, scoreThem: 31 });
+  expect(recordOf(games)).toEqual({ won: 1, lost: 1, tied: 1, live: 1, scoreUs: 35, scoreThem: 31 });
 });
 
 test('names that differ only in case are one', () => {

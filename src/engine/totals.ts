@@ -10,8 +10,20 @@ function shiftRow<R extends Row>(total: R, row: R, sign: number): R {
   return sum as R;
 }
 
-function shiftTable<R extends Row>(total: Table<R>, table: Table<R>, sign: number): void {
+function isSameRow(row: Row, other: Row | undefined): boolean {
+  for (const name in row) if (row[name] !== other?.[name]) return false;
+  return true;
+}
+
+/** Leaves out the rows that `opposite`, which is shifted the other way, would cancel. */
+function shiftTable<R extends Row>(
+  total: Table<R>,
+  table: Table<R>,
+  sign: number,
+  opposite?: Table<R>,
+): void {
   for (const [key, row] of Object.entries(table)) {
+    if (opposite && isSameRow(row, opposite[key])) continue;
     const present = total[key];
     const sum = present ? shiftRow(present, row, sign) : row;
     if (sign > 0 || Object.values(sum).some(Boolean)) total[key] = sum;
@@ -35,12 +47,16 @@ export function addUp(games: readonly Stats[], earlier: Totals = NO_TOTALS): Tot
   if (gone.length + added.length === 0) return earlier;
   if (gone.length + added.length > parts.size) return addUp(games);
 
+  const isEdit = gone.length === 1 && added.length === 1;
   const shifts = [...added.map((part) => ({ part, sign: 1 })), ...gone.map((part) => ({ part, sign: -1 }))];
   const row = <R extends Row>(pick: (stats: Stats) => R): R =>
     shifts.reduce((total, { part, sign }) => shiftRow(total, pick(part), sign), pick(earlier.stats));
   const table = <R extends Row>(pick: (stats: Stats) => Table<R>): Table<R> => {
     const total = { ...pick(earlier.stats) };
-    for (const { part, sign } of shifts) shiftTable(total, pick(part), sign);
+    for (const { part, sign } of shifts) {
+      const opposite = isEdit ? (sign > 0 ? gone : added)[0] : undefined;
+      shiftTable(total, pick(part), sign, opposite && pick(opposite));
+    }
     return total;
   };
   const counts = {

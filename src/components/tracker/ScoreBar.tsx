@@ -76,7 +76,7 @@ export function ScoreBar({
           <TeamScore name={opponent} score={scoreThem} color="them" />
         </Box>
       </Box>
-      <IconButton icon="list" label={t('tracker.plays')} onPress={onPlays} />
+      <IconButton icon="list" isInstant label={t('tracker.plays')} onPress={onPlays} />
       <IconButton icon="ellipsis-horizontal" label={t('games.menu.title')} onPress={onMenu} />
     </Surface>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { TARGET, type ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
-import { Press } from './Press';
+import { Press, type PressProps } from './Press';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<PressProps, 'isInstant'> {
   icon: IconName;
   label: string;
   onPress: () => void;

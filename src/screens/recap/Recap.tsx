@@ -38,7 +38,7 @@ export function Recap({ live, view }: RecapProps): ReactElement {
   } as const;
   const footer = (
     <Box flexDirection="row" gap="s">
-      <Button kind="secondary" label={t('recap.plays')} onPress={openPlays} flex={1} />
+      <Button kind="secondary" isInstant label={t('recap.plays')} onPress={openPlays} flex={1} />
       {canTrack && (
         <Button
           label={t('recap.track')}

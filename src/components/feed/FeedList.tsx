@@ -3,9 +3,9 @@ import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native
 import type { GameReplay } from '../../engine/replay';
 import type { PlayersById } from '../../types/views';
 import { Box, pageStyles, useAfterPaint } from '../ui';
-import { asksForReview, feedItems } from './feedItems';
+import { feedItems } from './feedItems';
 import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedCell } from './feedLayout';
-import { FeedRow } from './FeedRow';
+import { FeedRow, LatestItemsContext } from './FeedRow';
 import type { FeedControls } from './repairTarget';
 
 /** A reader this near the end is following the game. */
@@ -35,18 +35,7 @@ function SizedList({
   height,
 }: FeedListProps & { height: number }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const items = feedItems(replay, !!controls);
-  // A new amber row moves every row below it, so it follows the numbers that the edit changed.
-  const reviews = useAfterPaint(
-    items
-      .filter(asksForReview)
-      .map(({ key }) => key)
-      .join(),
-  );
-  const cells = layOut(
-    items.filter((item) => !asksForReview(item) || reviews.includes(item.key)),
-    fontScale,
-  );
+  const cells = layOut(feedItems(replay, !!controls), fontScale);
   const [opened] = useState(() => {
     const isUnderWay = replay.status !== 'final';
     const top = topForPoint(cells, focus.pointId, height) ?? (isUnderWay ? topForEnd(cells, height) : 0);
@@ -106,11 +95,18 @@ function SizedList({
 }
 
 /** Measures its room first, since where the list opens depends on how many rows fit. */
-export function FeedList(props: FeedListProps): ReactElement {
+export function FeedList({ replay, players, focus, controls }: FeedListProps): ReactElement {
   const [height, setHeight] = useState(0);
+  // Rows show a change at once. Adding and removing rows renders the whole list, so that follows a frame later.
+  const painted = useAfterPaint(replay);
+  const latest = new Map(feedItems(replay, !!controls).map((item) => [item.key, item]));
   return (
-    <Box flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {height > 0 && <SizedList {...props} height={height} />}
-    </Box>
+    <LatestItemsContext value={latest}>
+      <Box flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        {height > 0 && (
+          <SizedList replay={painted} players={players} focus={focus} controls={controls} height={height} />
+        )}
+      </Box>
+    </LatestItemsContext>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { likelyFix } from '../../engine/repair';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
@@ -98,5 +98,12 @@ function isUnchanged({ item, ...before }: FeedRowProps, after: FeedRowProps): bo
   return looksTheSame(item, after.item) && names.every((name) => before[name] === after[name]);
 }
 
+const ChangedSlice = memo(Slice, isUnchanged);
+
+/** By key. The list's own items can be a frame behind these. */
+export const LatestItemsContext = createContext<ReadonlyMap<string, FeedItem>>(new Map());
+
 /** One row at its exact height, as a slice of its point's card. An edit renders only the rows that it changes. */
-export const FeedRow = memo(Slice, isUnchanged);
+export function FeedRow({ item, ...props }: FeedRowProps): ReactElement {
+  return <ChangedSlice item={useContext(LatestItemsContext).get(item.key) ?? item} {...props} />;
+}

@@ -50,10 +50,6 @@ export function feedItems({ points, halfAfter }: GameReplay, isEditable: boolean
   });
 }
 
-export function asksForReview({ kind }: FeedItem): boolean {
-  return kind === 'rivals' || kind === 'flag' || kind === 'unfinished';
-}
-
 function shownBy(item: FeedItem): unknown[] {
   if (item.kind === 'play') {
     const { outcome, play } = item.place;

@@ -1,5 +1,5 @@
 import { hasPull } from '../../engine/point';
-import { asksForReview, type FeedItem } from './feedItems';
+import type { FeedItem } from './feedItems';
 
 // Every row's height follows from its data, so the list can open anywhere without rendering what lies above.
 
@@ -69,6 +69,6 @@ export function topForPoint(
 ): number | undefined {
   const [heading, ...rows] = cells.filter(({ item }) => item.pointId === pointId);
   if (!heading) return undefined;
-  const problem = rows.find(({ item }) => asksForReview(item));
+  const problem = rows.find(({ item }) => ['rivals', 'flag', 'unfinished'].includes(item.kind));
   return Math.min(Math.max(heading.index, topToShow(cells, problem, height)), topForEnd(cells, height));
 }

@@ -1,9 +1,17 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native';
 import type { GameReplay } from '../../engine/replay';
 import type { PlayersById } from '../../types/views';
 import { Box, pageStyles, useAfterPaint } from '../ui';
-import { feedItems } from './feedItems';
+import { feedItems, type FeedItem } from './feedItems';
 import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedCell } from './feedLayout';
 import { FeedRow, LatestItemsContext } from './FeedRow';
 import type { FeedControls } from './repairTarget';
@@ -27,19 +35,18 @@ interface FeedListProps {
   controls?: FeedControls;
 }
 
-function SizedList({
-  replay,
-  players,
-  focus,
-  controls,
-  height,
-}: FeedListProps & { height: number }): ReactElement {
+interface SizedListProps extends Omit<FeedListProps, 'replay'> {
+  items: readonly FeedItem[];
+  isUnderWay: boolean;
+  height: number;
+}
+
+function SizedList({ items, isUnderWay, players, focus, controls, height }: SizedListProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const cells = layOut(feedItems(replay, !!controls), fontScale);
+  const cells = layOut(items, fontScale);
   const [opened] = useState(() => {
-    const isUnderWay = replay.status !== 'final';
     const top = topForPoint(cells, focus.pointId, height) ?? (isUnderWay ? topForEnd(cells, height) : 0);
-    return { focus, isUnderWay, top };
+    return { focus, top };
   });
   const [initialIndex, setInitialIndex] = useState(opened.top);
   const list = useRef<FlatList<FeedCell>>(null);
@@ -61,7 +68,7 @@ function SizedList({
 
   const handleContentSize = (_: number, grown: number): void => {
     const wasAtEnd = scrolled.current + height >= contentHeight.current - FOLLOW_WITHIN;
-    if (opened.isUnderWay && wasAtEnd && grown > contentHeight.current) {
+    if (isUnderWay && wasAtEnd && grown > contentHeight.current) {
       scrolled.current = Math.max(0, grown - height);
       list.current?.scrollToOffset({ offset: scrolled.current, animated: false });
     }
@@ -94,17 +101,27 @@ function SizedList({
   );
 }
 
-/** Measures its room first, since where the list opens depends on how many rows fit. */
 export function FeedList({ replay, players, focus, controls }: FeedListProps): ReactElement {
   const [height, setHeight] = useState(0);
+  const [isUnderWay] = useState(replay.status !== 'final');
+  // Anywhere but the top, where the list opens depends on how many rows fit, so its room is measured first.
+  const opensAtTop = !isUnderWay && focus.pointId === undefined;
+  const isEditable = controls !== undefined;
+  const items = useMemo(() => feedItems(replay, isEditable), [replay, isEditable]);
   // Rows show a change at once. Adding and removing rows renders the whole list, so that follows a frame later.
-  const painted = useAfterPaint(replay);
-  const latest = new Map(feedItems(replay, !!controls).map((item) => [item.key, item]));
+  const painted = useAfterPaint(items);
   return (
-    <LatestItemsContext value={latest}>
+    <LatestItemsContext value={new Map(items.map((item) => [item.key, item]))}>
       <Box flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-        {height > 0 && (
-          <SizedList replay={painted} players={players} focus={focus} controls={controls} height={height} />
+        {(opensAtTop || height > 0) && (
+          <SizedList
+            items={painted}
+            isUnderWay={isUnderWay}
+            players={players}
+            focus={focus}
+            controls={controls}
+            height={height}
+          />
         )}
       </Box>
     </LatestItemsContext>

@@ -1,13 +1,17 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { guardScreen } from '../components/app/CrashGuard';
-import { Icon, useTheme } from '../components/ui';
+import { Icon, useAfterPaint, useTheme } from '../components/ui';
 import { t } from '../i18n';
 import { GameListScreen } from '../screens/games/GameListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import type { TabRoutes } from '../types/navigation';
+
+// A phone does this by default. Without it, a browser paints the other tabs underneath and a keyboard reaches them.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -24,6 +28,8 @@ function tabOptions(title: string, icon: 'people' | 'disc' | 'settings'): Bottom
 export function HomeTabs(): ReactElement {
   const { colors, strokes, textVariants } = useTheme();
   const insets = useSafeAreaInsets();
+  // The games list is built out of sight as soon as the first tab is painted.
+  const isLaunching = useAfterPaint(false, true);
   const { fontFamily, fontSize, lineHeight } = textVariants.label;
   const options: BottomTabNavigationOptions = {
     headerShown: false,
@@ -36,7 +42,11 @@ export function HomeTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={options} screenLayout={guardScreen}>
       <Tab.Screen name="Teams" component={TeamListScreen} options={tabOptions(t('teams.title'), 'people')} />
-      <Tab.Screen name="Games" component={GameListScreen} options={tabOptions(t('games.title'), 'disc')} />
+      <Tab.Screen
+        name="Games"
+        component={GameListScreen}
+        options={{ ...tabOptions(t('games.title'), 'disc'), lazy: isLaunching }}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { ACTION_RULES, conformPlay } from '../../engine/legality';
-import { isDroppedPull, type PointOutcome } from '../../engine/point';
+import { hasPull, isDroppedPull, type PointOutcome } from '../../engine/point';
 import type { GameReplay } from '../../engine/replay';
 import type { PlayerRef } from '../../types/records';
 import type { PlayersById } from '../../types/views';
@@ -16,12 +16,12 @@ const LIST_SEPARATOR = ', ';
 function eventsOf(outcome: PointOutcome, nameOf: NameOf, words: ExportWords): PlayRow[] {
   const { pullerId, pullHangMs, pullOutcome } = outcome.point;
   const rows: PlayRow[] = [];
-  if (pullerId !== null || pullOutcome !== 'none') {
+  if (hasPull(outcome.point)) {
     rows.push({
       play: words.pull,
       player: pullerId && nameOf(pullerId),
       hang: pullHangMs && pullHangMs / 1000,
-      note: words.pullOutcome(pullOutcome),
+      note: pullOutcome === 'none' && pullHangMs !== null ? null : words.pullOutcome(pullOutcome),
     });
   }
   for (const { action, flag } of outcome.plays) {

@@ -87,6 +87,11 @@ test('it notes flagged plays and empty points, and gives a dropped pull no throw
   );
 });
 
+test('a pull that has only a hang time has its row', () => {
+  const rows = playsOf(team.game([{ plays: 'D concede', pullHangMs: 4200 }]));
+  expect(rows[0]).toMatchObject({ Play: 'Pull', 'Hang time (s)': '4.2', Note: '' });
+});
+
 test.each([
   ['Riverside vs A/B', 'Riverside-vs-A-B-recap.png'],
   ['../Zürich: "Who?" <1>\\*|', 'Zürich-Who-1-recap.png'],

@@ -3,7 +3,7 @@ import type { Side } from '../types/records';
 import type { TeamCounts } from './counts';
 import { theirBreaks, turns } from './figures';
 import type { PointOutcome } from './point';
-import type { GameReplay } from './replay';
+import type { GameReplay, PointReplay } from './replay';
 import { gameStats } from './stats';
 
 const SHORTEST_RUN = 3;
@@ -41,6 +41,15 @@ export interface Story {
 /** The team that pulled scored. */
 export function isBreak({ point, result }: PointOutcome): boolean {
   return result === (point.startedOnOffense ? 'them' : 'us');
+}
+
+type Verdict = 'hold' | 'break' | 'theirHold' | 'theirBreak' | 'unfinished' | 'cutShort' | 'inPlay';
+
+/** How a point ended, or why it has not. */
+export function verdictOf({ outcome, isUnfinished }: Pick<PointReplay, 'outcome' | 'isUnfinished'>): Verdict {
+  if (outcome.result === 'us') return isBreak(outcome) ? 'break' : 'hold';
+  if (outcome.result === 'them') return isBreak(outcome) ? 'theirBreak' : 'theirHold';
+  return isUnfinished ? 'unfinished' : outcome.point.cutShort ? 'cutShort' : 'inPlay';
 }
 
 /** The earliest of the longest runs of unanswered goals, if it is long enough to tell of. */

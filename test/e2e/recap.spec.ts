@@ -31,7 +31,7 @@ test('a viewer reads a game’s story, figures and table, and is offered no edit
     const chart = phone.role('img', /^The score after each point: 1–0, 2–0, 3–0, 3–1/);
     await chart.tap({ position: { x: (await chart.boundingBox()).width - 10, y: 60 } });
     await expect(phone.page).toHaveURL(new RegExp(`plays\\?pointId=${team.records.points[7].id}`));
-    await phone.tap('Back', 'Point 5, their break, 3–2');
+    await phone.tap('Back', 'Point 5, Broken, 3–2');
     await expect(phone.page).toHaveURL(new RegExp(`plays\\?pointId=${team.records.points[4].id}`));
     await phone.tap('Back');
   });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../config/theme';
-import { hasPull, type PointOutcome } from '../../engine/point';
+import { hasPull } from '../../engine/point';
 import type { PointReplay } from '../../engine/replay';
+import { verdictOf } from '../../engine/story';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
 import type { PlayersById } from '../../types/views';
@@ -19,12 +20,6 @@ const TONES = {
   cutShort: undefined,
 } satisfies Record<string, Tone | undefined>;
 
-function verdictOf({ point, result }: PointOutcome, isUnfinished: boolean): keyof typeof TONES {
-  if (result === 'us') return point.startedOnOffense ? 'hold' : 'break';
-  if (result === 'them') return point.startedOnOffense ? 'theirBreak' : 'theirHold';
-  return isUnfinished ? 'unfinished' : point.cutShort ? 'cutShort' : 'inPlay';
-}
-
 interface PointHeadingProps extends PointReplay {
   players: PlayersById;
   onPress?: () => void;
@@ -40,9 +35,9 @@ export function PointHeading({
   onPress,
 }: PointHeadingProps): ReactElement {
   const { point } = outcome;
-  const verdict = verdictOf(outcome, isUnfinished);
+  const verdict = verdictOf({ outcome, isUnfinished });
   const title = t('plays.point', { number });
-  const result = t(`feed.heading.result.${verdict}`);
+  const result = t(`plays.verdict.${verdict}`);
   const score = scoreText({ scoreUs, scoreThem });
   const line = lineText(outcome, players);
   const notes = [

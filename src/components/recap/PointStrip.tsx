@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { GameReplay, PointReplay } from '../../engine/replay';
-import { isBreak } from '../../engine/story';
+import { isBreak, verdictOf } from '../../engine/story';
 import { t } from '../../i18n';
 import { scoreText } from '../../i18n/playText';
 import { Box, Deferred, Press, Text } from '../ui';
@@ -11,19 +11,13 @@ const INKS = { us: 'accent', them: 'them', open: 'textSoft' } as const;
 
 interface PointKeyProps {
   point: PointReplay;
-  isInPlay: boolean;
   onOpen: (pointId: string) => void;
 }
 
-function PointKey({ point, isInPlay, onOpen }: PointKeyProps): ReactElement {
+function PointKey({ point, onOpen }: PointKeyProps): ReactElement {
   const { outcome, number } = point;
   const { result } = outcome;
-  const kind = isBreak(outcome) ? 'break' : 'hold';
-  const short =
-    result === 'open'
-      ? t(`recap.chart.short.${isInPlay ? 'inPlay' : result}`)
-      : t(`recap.chart.short.${result}.${kind}`);
-  const ending = result === 'open' ? short : t(`recap.chart.${result}.${kind}`);
+  const ending = t(`plays.verdict.${verdictOf(point)}`);
   const score = scoreText(point);
   return (
     <Press
@@ -31,7 +25,7 @@ function PointKey({ point, isInPlay, onOpen }: PointKeyProps): ReactElement {
       label={t('recap.chart.point', { number, ending, score })}
       onPress={() => onOpen(outcome.point.id)}
       feedback="fill"
-      backgroundColor={result !== 'open' && kind === 'break' ? `${INKS[result]}Tint` : 'transparent'}
+      backgroundColor={result !== 'open' && isBreak(outcome) ? `${INKS[result]}Tint` : 'transparent'}
       minWidth={SIZE}
       minHeight={SIZE}
       paddingHorizontal="xs"
@@ -40,7 +34,7 @@ function PointKey({ point, isInPlay, onOpen }: PointKeyProps): ReactElement {
     >
       <Text variant="captionStrong">{score}</Text>
       <Text variant="small" color={INKS[result]}>
-        {short}
+        {ending}
       </Text>
     </Press>
   );
@@ -52,18 +46,13 @@ interface PointStripProps {
 }
 
 /** The chart's points as buttons. */
-export function PointStrip({ replay: { points, current }, onOpenPoint }: PointStripProps): ReactElement {
+export function PointStrip({ replay: { points }, onOpenPoint }: PointStripProps): ReactElement {
   return (
     <Box minHeight={SIZE}>
       <Deferred>
         <ScrollView horizontal>
           {points.map((point) => (
-            <PointKey
-              key={point.outcome.point.id}
-              point={point}
-              isInPlay={point === current}
-              onOpen={onOpenPoint}
-            />
+            <PointKey key={point.outcome.point.id} point={point} onOpen={onOpenPoint} />
           ))}
         </ScrollView>
       </Deferred>

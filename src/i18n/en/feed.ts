@@ -9,15 +9,6 @@ export const feed = {
   },
   heading: {
     side: { offense: 'O', defense: 'D' },
-    result: {
-      hold: 'Hold',
-      break: 'Break',
-      theirHold: 'They held',
-      theirBreak: 'Broken',
-      inPlay: 'In play',
-      cutShort: 'Cut short',
-      unfinished: 'Unfinished',
-    },
     scoreOnly: 'Score only',
     noLine: 'No line recorded',
     subs: 'On later: {{players}}',

@@ -29,14 +29,6 @@ export const recap = {
     half: 'Half',
     marks: 'Marks are breaks',
     point: 'Point {{number}}, {{ending}}, {{score}}',
-    short: {
-      us: { hold: 'Hold', break: 'Break' },
-      them: { hold: 'They held', break: 'Broken' },
-      open: 'No goal',
-      inPlay: 'In play',
-    },
-    us: { hold: 'our hold', break: 'our break' },
-    them: { hold: 'their hold', break: 'their break' },
   },
   topPerformers: 'Top performers',
   story: {

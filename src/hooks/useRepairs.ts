@@ -11,8 +11,7 @@ import {
   type DeletedPlay,
 } from '../store/commands/repairs';
 import { resolveRivalPoints, resolveRivalRuns } from '../store/commands/rivals';
-import { gameKey } from '../store/ledger';
-import { useCommands, type Bound } from './useCommands';
+import { useGameEdits, type Bound } from './useCommands';
 
 const REPAIRS = {
   editPlay,
@@ -27,7 +26,7 @@ const REPAIRS = {
 };
 
 export function useRepairs(gameId: string): Bound<typeof REPAIRS> {
-  return useCommands(gameKey(gameId), REPAIRS);
+  return useGameEdits(gameId, REPAIRS);
 }
 
 /** Takes a deletion back, also once its screen has closed. Resolves to whether it could. */

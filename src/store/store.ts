@@ -4,6 +4,7 @@ import { gameStats } from '../engine/stats';
 import type { Clock, KeyValueStorage, Unsubscribe } from '../services/platform';
 import { canEdit, type Role } from '../types/account';
 import { Emitter } from '../utils/emitter';
+import { settleCap } from './commands/cap';
 import { Cursors } from './cursors';
 import { Draft } from './draft';
 import { emptyLedger, isTeamKey, teamKey, type Ledger, type LedgerKey } from './ledger';
@@ -119,6 +120,7 @@ export class Store extends Emitter {
     const { deviceId, clock, newId } = this.env;
     const draft = new Draft(ledger, { deviceId, newId, now: clock.now() });
     const result = change(draft);
+    settleCap(draft, ledger);
     const role = draft.ledger.notes.role ?? this.roleIn(ledger.teamId);
     if (!canEdit(role)) throw new Error('Only an owner or an editor can change a team’s records');
     if (draft.ledger !== ledger) this.put(draft.ledger);

@@ -2,7 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { StyleSheet, Linking } from 'react-native';
 import { TeamRow } from '../../src/components/teams/TeamRow';
-import { launch, layOut, shown, tap } from './launch';
+import { takeOver } from '../../src/store/commands/games';
+import { gameKey } from '../../src/store/ledger';
+import { pointsTo, TeamBuilder } from '../support/builders';
+import { IN_SHEET, launch, layOut, shown, tap, tapInSheet } from './launch';
 
 jest.mock('../../src/components/teams/TeamRow', () => ({ TeamRow: jest.fn() }));
 
@@ -38,8 +41,7 @@ test('a game is tracked to its recap and its plays, with the screen awake and ha
   await tap('Plays');
   layOut();
   await tap('Goal: Ben to Cleo');
-  // The library's mock draws a sheet inside its screen, which Android hides from TalkBack meanwhile.
-  expect(screen.getByText('Edit play', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('Edit play', IN_SHEET)).toBeOnTheScreen();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(haptics.play.mock.calls.flat()).toEqual(['tap', 'tap', 'tap', 'score']);
 });
@@ -52,6 +54,38 @@ test('a pull timer that was left running does not come back with Undo', async ()
   );
   await tap('Undo');
   expect(screen.getByLabelText('Puller')).toBeOnTheScreen();
+});
+
+test.each([
+  ['phone', 1],
+  ['other-phone', 0],
+])('the cap is offered only where the game is tracked: by %s', async (trackerId, offers) => {
+  const team = new TeamBuilder();
+  const { id } = team.game(pointsTo(2, 1), { trackerId });
+  await launch({ team, link: `games/${id}` });
+  await tap('Game menu');
+  expect(screen.getByText('End game', IN_SHEET)).toBeOnTheScreen();
+  expect(screen.queryAllByText('Play to a cap', IN_SHEET)).toHaveLength(offers);
+});
+
+test('with auto-upload on, a local game is queued when its last point is added in the feed', async () => {
+  const team = new TeamBuilder();
+  const { id } = team.game(pointsTo(2, 1), { gameTo: 3 });
+  const keepLocal = (store) =>
+    store.edit(gameKey(id), (draft) => {
+      draft.note({ localOnly: true });
+      takeOver(draft);
+    });
+  const isOffered = () => screen.queryByText('Upload', IN_SHEET) !== null;
+  await launch({ team, link: `games/${id}`, onEarlierLaunch: keepLocal });
+  await tap('Game menu');
+  expect(isOffered()).toBe(true);
+  await tapInSheet('Close');
+  await tap('Plays', 'Add missed points');
+  await tapInSheet('We scored', 'Close');
+  await tap('Back', 'Game menu');
+  expect(screen.getByText('Resume game', IN_SHEET)).toBeOnTheScreen();
+  expect(isOffered()).toBe(false);
 });
 
 test('at the largest text size, what a tracker button says still fits its 64 pt; haptics can be off', async () => {

@@ -1,5 +1,5 @@
-import { capScore, halfScoreFor, type GameReplay } from '../../engine/replay';
-import { MAX_GAME_TO, type Fields, type Game } from '../../types/records';
+import { halfScoreFor, type GameReplay } from '../../engine/replay';
+import type { Fields, Game } from '../../types/records';
 import type { Draft } from '../draft';
 import { gameKey } from '../ledger';
 import type { Store } from '../store';
@@ -46,41 +46,6 @@ export function updateGame(draft: Draft, changes: Partial<Fields<'games'>>): voi
   if (points.length === 0 && game.halfAtScore !== null) {
     draft.update('games', game, { halfAtScore: halfScoreFor(gameTo) });
   }
-}
-
-/** Sets game-to to the higher score plus one, unless `limit` comes sooner. */
-function applyCap(draft: Draft, limit: number | null): void {
-  const replay = replayIn(draft);
-  const capped = capScore(replay);
-  draft.update('games', replay.game, { gameTo: capped <= (limit ?? MAX_GAME_TO) ? capped : limit });
-}
-
-/** Applies a cap that was called during the latest point, once that point is scored. */
-export function settleCap(draft: Draft): void {
-  const { cap } = draft.ledger.notes;
-  const last = cap && replayIn(draft).points.at(-1)?.outcome;
-  if (last && last.point.id === cap.pointId && last.result !== 'open') applyCap(draft, cap.gameTo);
-}
-
-/** A soft cap: finish the point, then play to the higher score plus one. Calling it again mid-point lifts it. */
-export function toggleCap(draft: Draft): void {
-  const { game, current, points } = replayIn(draft);
-  const pointId = points.at(-1)?.outcome.point.id;
-  const { cap } = draft.ledger.notes;
-  if (!pointId) return;
-  if (current && cap?.pointId === pointId) {
-    draft.update('games', game, { gameTo: cap.gameTo });
-    draft.note({ cap: undefined });
-    return;
-  }
-  // It is noted between points too, since the last goal may yet be corrected.
-  draft.note({ cap: { pointId, gameTo: game.gameTo } });
-  if (!current) applyCap(draft, game.gameTo);
-}
-
-export function moveCap(draft: Draft, fromPointId: string, pointId: string): void {
-  const { cap } = draft.ledger.notes;
-  if (cap?.pointId === fromPointId) draft.note({ cap: { ...cap, pointId } });
 }
 
 export function endGame(draft: Draft): void {

@@ -19,7 +19,7 @@ import type { Draft } from '../draft';
 import { gameKey } from '../ledger';
 import type { Store } from '../store';
 import { replayOf } from '../views';
-import { endGame, replayIn, resumeGame, settleCap, updateGame } from './games';
+import { endGame, replayIn, resumeGame, updateGame } from './games';
 import { copyPoint, createAction, createPoint, removePoint } from './points';
 
 // A repair of something that another device has deleted meanwhile does nothing.
@@ -29,7 +29,6 @@ function resumingIfReopened(draft: Draft, change: () => void): void {
   const { game, points } = replayIn(draft);
   const lastDecided = points.findLast(({ outcome }) => outcome.result !== 'open')?.outcome.point;
   change();
-  settleCap(draft);
   if (game.endedAt === null || !lastDecided) return;
   const outcome = findPoint(replayIn(draft), lastDecided.id)?.outcome;
   if (outcome?.result === 'open' && !outcome.point.cutShort) resumeGame(draft);
@@ -68,7 +67,6 @@ export function insertPlay(
   const play = conformPlay(details);
   if (!outcome || isSelfThrow(play)) return;
   createAction(draft, outcome.point, seqAt({ outcome, at }), play);
-  settleCap(draft);
   if (keepChain) followChain(draft, linksAcross({ outcome, at }), play);
 }
 
@@ -95,7 +93,6 @@ export function restorePlay(draft: Draft, { action, endedAt }: DeletedPlay): boo
   const at = outcome.plays.findIndex((play) => play.action.seq === action.seq);
   const isTaken = at >= 0 && outcome.rivalRuns.length === 0;
   draft.create('actions', { ...action, seq: isTaken ? seqAt({ outcome, at }) : action.seq });
-  settleCap(draft);
   if (endedAt !== null) {
     endGame(draft);
     updateGame(draft, { endedAt });

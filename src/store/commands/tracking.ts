@@ -14,7 +14,7 @@ import {
 } from '../../types/records';
 import type { Draft } from '../draft';
 import { liveGameOf } from '../live';
-import { moveCap, replayIn, resumeGame, settleCap, takeOver } from './games';
+import { replayIn, resumeGame, takeOver } from './games';
 import { createAction, createPoint, removePoint } from './points';
 
 // Each command checks the game as it is now, so a tap on a button that is about to be disabled does nothing.
@@ -27,14 +27,10 @@ function notePickup(draft: Draft, playerId: PlayerRef): void {
   draft.note({ pickup: { pointId: point.id, afterId, afterSubs: point.subs.length, playerId } });
 }
 
-/** Where a cap waits while its point is taken back, until a point starts there again. */
-const placeOf = ({ index }: Point): string => `index/${index}`;
-
 export function startPoint(draft: Draft, call: LineCall): void {
   const { game, status, current, points } = replayIn(draft);
   if (status === 'final' || current || !isValidLine(call.lineup, game.playersOnField)) return;
-  const point = createPoint(draft, points.length, call);
-  moveCap(draft, placeOf(point), point.id);
+  createPoint(draft, points.length, call);
   takeOver(draft);
   if (points.some(({ outcome }) => !outcome.isScoreOnly)) return;
   if (call.majority && points.length === 0) draft.update('games', game, { firstMajority: call.majority });
@@ -64,7 +60,6 @@ export function logPlay(draft: Draft, type: ActionType, playerId: PlayerRef = nu
   }
   const actorId = rule.actor === 'defender' ? playerId : (holderId ?? null);
   createAction(draft, outcome.point, outcome.nextSeq, { type, actorId, receiverId: playerId, tags });
-  settleCap(draft);
 }
 
 /** The first tap of a possession names the thrower; each later one is a pass. */
@@ -86,12 +81,9 @@ export function toggleTag(draft: Draft, tag: Tag): void {
   const { points, current } = replayIn(draft);
   const action = points.at(-1)?.outcome.plays.at(-1)?.action;
   if (!action) return;
-  if (tag === 'callahan' && action.type === 'block' && current) {
-    draft.update('actions', action, conformPlay({ ...action, type: 'callahan' }));
-    settleCap(draft);
-    return;
-  }
-  draft.update('actions', action, conformPlay({ ...action, tags: xor(action.tags, [tag]) }));
+  const scores = tag === 'callahan' && action.type === 'block' && current;
+  const changes = scores ? { type: tag } : { tags: xor(action.tags, [tag]) };
+  draft.update('actions', action, conformPlay({ ...action, ...changes }));
 }
 
 export function recordPull(
@@ -153,7 +145,6 @@ export function undo(draft: Draft): Partial<LineCall> | null {
   else if (hasPull(outcome.point)) draft.update('points', outcome.point, NO_PULL);
   else {
     removePoint(draft, outcome.point);
-    moveCap(draft, outcome.point.id, placeOf(outcome.point));
     return changesIn(outcome.point, replayIn(draft));
   }
   return null;

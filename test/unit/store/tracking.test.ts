@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { gameStats } from '../../../src/engine/stats';
-import { endGame, resumeGame, toggleCap, updateGame } from '../../../src/store/commands/games';
-import { deletePlay, editPlay, restorePlay } from '../../../src/store/commands/repairs';
+import { toggleCap } from '../../../src/store/commands/cap';
+import { endGame, resumeGame, updateGame } from '../../../src/store/commands/games';
+import {
+  deletePlay,
+  deletePoint,
+  editPlay,
+  insertScoreOnlyPoint,
+  restorePlay,
+} from '../../../src/store/commands/repairs';
 import {
   giveDisc,
   logPlay,
@@ -112,6 +119,25 @@ test('a cap outlasts taking its point’s start back', async () => {
   run(startPoint, { ...run(undo), startedOnOffense: false, majority: null });
   run(logPlay, 'opp_goal');
   expect(live().replay.game.gameTo).toBe(7);
+});
+
+test('a cap outlasts deleting its point in the feed', async () => {
+  const { run, live } = await track([...pointsTo(6, 3), 'D']);
+  const { point } = live().replay.current.outcome;
+  run(toggleCap);
+  run(deletePoint, point.id);
+  run(startPoint, { lineup: point.lineup, startedOnOffense: false, majority: null });
+  run(logPlay, 'opp_goal');
+  expect(live().replay.game.gameTo).toBe(7);
+});
+
+test('a missed point from before the cap raises it, and one from after it can end the game', async () => {
+  const { run, live } = await track(pointsTo(6, 4));
+  run(toggleCap);
+  run(insertScoreOnlyPoint, 3, 'us');
+  expect(live().replay).toMatchObject({ status: 'live', game: { gameTo: 8 } });
+  run(insertScoreOnlyPoint, 11, 'us');
+  expect(live().replay).toMatchObject({ status: 'final', game: { gameTo: 8 } });
 });
 
 test('each tap on Unknown after the pickup is a pass', async () => {

@@ -1,0 +1,50 @@
+import { capScore } from '../../engine/replay';
+import { MAX_GAME_TO, type Point } from '../../types/records';
+import type { Draft } from '../draft';
+import type { Ledger } from '../ledger';
+import { replayOf } from '../views';
+import { replayIn } from './games';
+
+/** Sets game-to to the higher score plus one, unless `limit` comes sooner. */
+function applyCap(draft: Draft, limit: number | null): void {
+  const replay = replayIn(draft);
+  const capped = capScore(replay);
+  draft.update('games', replay.game, { gameTo: capped <= (limit ?? MAX_GAME_TO) ? capped : limit });
+}
+
+/** A soft cap: finish the point, then play to the higher score plus one. Calling it again mid-point lifts it. */
+export function toggleCap(draft: Draft): void {
+  const { game, current, points } = replayIn(draft);
+  const pointId = points.at(-1)?.outcome.point.id;
+  const { cap } = draft.ledger.notes;
+  if (!pointId) return;
+  if (current && cap?.pointId === pointId) {
+    draft.update('games', game, { gameTo: cap.gameTo });
+    draft.note({ cap: undefined });
+    return;
+  }
+  // It is noted between points too, since the last goal may yet be corrected.
+  draft.note({ cap: { pointId, gameTo: game.gameTo } });
+  if (!current) applyCap(draft, game.gameTo);
+}
+
+/** What a cap holds instead of its point's id while that point is taken back, until another starts there. */
+const placeOf = ({ index }: Point): string => `index/${index}`;
+
+/** Follows every change by the user: a cap goes by the score until the point after its own begins. */
+export function settleCap(draft: Draft, earlier: Ledger): void {
+  const { cap } = draft.ledger.notes;
+  const [before, after] = cap ? [replayOf(earlier), replayOf(draft.ledger)] : [];
+  if (!cap || !before || !after) return;
+  const wasLast = before.points.at(-1)?.outcome.point;
+  const last = after.points.at(-1)?.outcome;
+
+  if (wasLast?.id === cap.pointId && (!last || last.point.index < wasLast.index)) {
+    draft.note({ cap: { ...cap, pointId: placeOf(wasLast) } });
+    return;
+  }
+  if (!last || ![last.point.id, placeOf(last.point)].includes(cap.pointId)) return;
+  if (cap.pointId !== last.point.id) draft.note({ cap: { ...cap, pointId: last.point.id } });
+  const isScoreChanged = before.scoreUs !== after.scoreUs || before.scoreThem !== after.scoreThem;
+  if (isScoreChanged && last.result !== 'open') applyCap(draft, cap.gameTo);
+}

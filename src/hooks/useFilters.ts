@@ -6,6 +6,7 @@ import { seasonName, seasonOf, seasonsOf } from '../engine/seasons';
 import type { Filter } from '../types/filters';
 import type { Team } from '../types/records';
 import { fromCalendarDate } from '../utils/dates';
+import { memoizeWeak } from '../utils/memoize';
 import { useAttendance } from './useAttendance';
 import { useGames } from './useGames';
 
@@ -45,7 +46,7 @@ export function useSeasonGames(
   };
 }
 
-const timeOf = ({ session }: MarkedSession): number => fromCalendarDate(session.date).getTime();
+const timeOf = memoizeWeak(({ session }: MarkedSession): number => fromCalendarDate(session.date).getTime());
 
 /** A season's games and its attendance sessions, of which there are none until they have been read. */
 export function useSeasonActivity(team: Team): FilteredGames<number> & { sessions: MarkedSession[] } {

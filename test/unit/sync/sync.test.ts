@@ -1,4 +1,5 @@
 import { generateTeam } from '../../../dev/demo/team';
+import { ServiceError } from '../../../src/services/errors';
 import { createGame, deleteGame, endGame, updateGame, uploadGame } from '../../../src/store/commands/games';
 import { deletePlay, deletePoint, editPlay, keepDeletedPoint } from '../../../src/store/commands/repairs';
 import { createTeam } from '../../../src/store/commands/teams';
@@ -149,6 +150,17 @@ test('a game that was rejected whole is kept on the device when rejections are d
   expect(phone.sync.stateOf(gameKey(id))).toBe('failed');
   await phone.sync.discardRejected();
   expect([phone.sync.stateOf(gameKey(id)), phone.store.games.length]).toEqual(['local', 2]);
+});
+
+test('a team that was rejected whole is kept as blocked work when rejections are discarded', async () => {
+  const phone = await device();
+  phone.connection.server.call = () =>
+    Promise.reject(new ServiceError('functions/invalid-argument', 'Refused', 'badInput'));
+  const { id } = createTeam(phone.store, team.records.teams[0]);
+  await clock.advance(10_000);
+  expect(phone.sync.failureOf(teamKey(id))).toBe('rejected');
+  await phone.sync.discardRejected();
+  expect([phone.sync.failureOf(teamKey(id)), phone.unsent]).toEqual(['notEditor', 1]);
 });
 
 test('a team that the server cannot make holds no other upload up', async () => {

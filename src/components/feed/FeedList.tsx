@@ -1,117 +1,39 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native';
+import debounce from 'lodash/debounce';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { GameReplay } from '../../engine/replay';
-import type { PlayersById } from '../../types/views';
-import { Box, pageStyles, useAfterPaint } from '../ui';
-import { feedItems, type FeedItem } from './feedItems';
-import { layOut, POINT_GAP, topForEnd, topForPoint, type FeedCell } from './feedLayout';
-import { FeedRow, LatestItemsContext } from './FeedRow';
-import type { FeedControls } from './repairTarget';
+import { Box, useAfterPaint } from '../ui';
+import { feedItems } from './feedItems';
+import { LatestItemsContext } from './FeedRow';
+import { SizedList, type SizedListProps } from './SizedList';
 
-/** A reader this near the end is following the game. */
-const FOLLOW_WITHIN = 60;
+/** The rows in view are noted only once the list rests, so that scrolling renders nothing more. */
+const REST_MS = 150;
 
-const CONTENT_STYLE = [pageStyles.content, { paddingBottom: POINT_GAP }];
-
-/** A row has its exact height, so it needs no view around it to be measured by. */
-function BareCell({ children }: { children: ReactNode }): ReactNode {
-  return children;
-}
-
-interface FeedListProps {
+interface FeedListProps extends Pick<SizedListProps, 'players' | 'focus' | 'controls'> {
   replay: GameReplay;
-  players: PlayersById;
-  /** The list goes to this point whenever the object is replaced. With none, a live game opens at its end. */
-  focus: { pointId?: string };
-  /** Absent for a viewer. */
-  controls?: FeedControls;
 }
 
-interface SizedListProps extends Omit<FeedListProps, 'replay'> {
-  items: readonly FeedItem[];
-  isUnderWay: boolean;
-  height: number;
-}
-
-function SizedList({ items, isUnderWay, players, focus, controls, height }: SizedListProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cells = layOut(items, fontScale);
-  const [opened] = useState(() => {
-    const top = topForPoint(cells, focus.pointId, height) ?? (isUnderWay ? topForEnd(cells, height) : 0);
-    return { focus, top };
-  });
-  const [initialIndex, setInitialIndex] = useState(opened.top);
-  const list = useRef<FlatList<FeedCell>>(null);
-  const scrolled = useRef(0);
-  const contentHeight = useRef(Infinity);
-
-  const showFocus = useEffectEvent(() => {
-    const index = topForPoint(cells, focus.pointId, height);
-    if (focus !== opened.focus && index !== undefined)
-      list.current?.scrollToIndex({ index, animated: false });
-  });
-  useEffect(() => showFocus(), [focus]);
-
-  const handleScroll = (offset: number): void => {
-    // In a browser, a list with an initial index takes offset 0 for "not scrolled yet" and stays blank.
-    if (offset === 0 && scrolled.current > 0) setInitialIndex(0);
-    scrolled.current = offset;
-  };
-
-  const handleContentSize = (_: number, grown: number): void => {
-    const wasAtEnd = scrolled.current + height >= contentHeight.current - FOLLOW_WITHIN;
-    if (isUnderWay && wasAtEnd && grown > contentHeight.current) {
-      scrolled.current = Math.max(0, grown - height);
-      list.current?.scrollToOffset({ offset: scrolled.current, animated: false });
-    }
-    contentHeight.current = grown;
-  };
-
-  const renderCell: ListRenderItem<FeedCell> = ({ item: { item, length, isLast } }) => (
-    <FeedRow item={item} height={length} isLast={isLast} players={players} controls={controls} />
-  );
-
-  return (
-    <FlatList
-      ref={list}
-      testID="feed"
-      // A viewer's rows take no focus, and a keyboard must still be able to scroll them.
-      tabIndex={controls ? undefined : 0}
-      data={cells}
-      keyExtractor={({ item }) => item.key}
-      renderItem={renderCell}
-      CellRendererComponent={BareCell}
-      getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={10}
-      maxToRenderPerBatch={8}
-      windowSize={3}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-      onContentSizeChange={handleContentSize}
-      contentContainerStyle={CONTENT_STYLE}
-    />
-  );
-}
-
+/** The rows in view show a change at once. The list as a whole, with the rows that it gains or loses, follows a frame later. */
 export function FeedList({ replay, players, focus, controls }: FeedListProps): ReactElement {
   const [height, setHeight] = useState(0);
   const [isUnderWay] = useState(replay.status !== 'final');
   // Anywhere but the top, where the list opens depends on how many rows fit, so its room is measured first.
   const opensAtTop = !isUnderWay && focus.pointId === undefined;
+
+  const [inView, setInView] = useState<readonly string[]>([]);
+  const [handleViewChange] = useState(() =>
+    debounce<SizedListProps['onViewChange']>(
+      ({ viewableItems }) => setInView(viewableItems.map(({ key }) => key)),
+      REST_MS,
+    ),
+  );
+
   const isEditable = controls !== undefined;
   const items = useMemo(() => feedItems(replay, isEditable), [replay, isEditable]);
-  // Rows show a change at once. Adding and removing rows renders the whole list, so that follows a frame later.
   const painted = useAfterPaint(items);
+  const latest = new Map(items.filter(({ key }) => inView.includes(key)).map((item) => [item.key, item]));
   return (
-    <LatestItemsContext value={new Map(items.map((item) => [item.key, item]))}>
+    <LatestItemsContext value={latest}>
       <Box flex={1} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {(opensAtTop || height > 0) && (
           <SizedList
@@ -121,6 +43,7 @@ export function FeedList({ replay, players, focus, controls }: FeedListProps): R
             focus={focus}
             controls={controls}
             height={height}
+            onViewChange={handleViewChange}
           />
         )}
       </Box>

@@ -100,7 +100,7 @@ function isUnchanged({ item, ...before }: FeedRowProps, after: FeedRowProps): bo
 
 const ChangedSlice = memo(Slice, isUnchanged);
 
-/** By key. The list's own items can be a frame behind these. */
+/** The items in view, by key. The list's own items can be a frame behind these. */
 export const LatestItemsContext = createContext<ReadonlyMap<string, FeedItem>>(new Map());
 
 /** One row at its exact height, as a slice of its point's card. An edit renders only the rows that it changes. */

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Box, Button, IconButton, Screen } from '../../components/ui';
+import { Box, Button, Deferred, IconButton, Screen } from '../../components/ui';
 import { t } from '../../i18n';
 import { canEdit } from '../../types/account';
 import type { ScreenProps } from '../../types/navigation';
 import { TeamGate } from '../shared/gates';
 import { PlayerList } from './PlayerList';
+import { PreloadStats } from './PreloadStats';
 import { TeamMenu } from './TeamMenu';
 
 /** A team's home. */
@@ -45,6 +46,9 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
             footer={isEditor && view.players.length > 0 && footer}
           >
             <PlayerList view={view} />
+            <Deferred>
+              <PreloadStats team={view.team} />
+            </Deferred>
             {isEditor && isMenuOpen && <TeamMenu view={view} onClose={() => setMenuOpen(false)} />}
           </Screen>
         );

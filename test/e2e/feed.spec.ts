@@ -14,6 +14,10 @@ test('check 6: swapping the scorer moves the goal, and the recap follows', async
   const feed = new Feed(phone);
   await feed.plays('Goal: Ben to Cleo').first().click();
   await phone.choose('5 Eve');
+  // Bringing a control into view, as the keyboard does, leaves the sheet on the screen's bottom edge.
+  await phone.button('Save').evaluate((save) => save.scrollIntoView());
+  const bottom = () => phone.dialog.evaluate((sheet) => sheet.getBoundingClientRect().bottom);
+  await expect.poll(bottom).toBeCloseTo(phone.page.viewportSize().height, 0);
   await feed.finish();
   await phone.tap('Back');
   expect((await readRecap(phone)).players).toMatchObject({ Cleo: { goals: 1 }, Eve: { goals: 1 } });

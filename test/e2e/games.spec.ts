@@ -17,6 +17,7 @@ test('a game is scheduled under the last tournament, and the list groups by day 
   await expect(phone.button(/, Owner$/)).toHaveCount(2);
   await phone.tab('Games');
   await expect(phone.role('heading', 'Sat, Jun 13, 2026 · Lakeshore Open')).toBeVisible();
+  await expect(phone.text('Your teams')).toHaveCount(0);
   await expect(phone.button('vs Foxglove, Live, 1–0, Needs review, Synced')).toBeVisible();
   await phone.choose('Riverside');
   await expect(phone.button(/^vs /)).toHaveAccessibleName('vs Ironwood, Final, 15–9, Synced');

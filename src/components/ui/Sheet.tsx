@@ -108,6 +108,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       onDismiss={handleDismiss}
       stackBehavior="push"
       animationConfigs={SLIDE}
+      // Any other factor hangs padding below the screen, which a browser scrolls up to bring a control into view.
+      overDragResistanceFactor={0}
       maxDynamicContentSize={height - insets.top - spacing.xl}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
       backdropComponent={renderBackdrop}

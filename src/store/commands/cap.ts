@@ -1,3 +1,4 @@
+import type { PointOutcome } from '../../engine/point';
 import { capScore } from '../../engine/replay';
 import { MAX_GAME_TO, type Point } from '../../types/records';
 import type { Draft } from '../draft';
@@ -31,20 +32,22 @@ export function toggleCap(draft: Draft): void {
 /** What a cap holds instead of its point's id while that point is taken back, until another starts there. */
 const placeOf = ({ index }: Point): string => `index/${index}`;
 
+/** Where a cap belongs, given the game's last point before and after a change. */
+function cappedPointId(pointId: string, wasLast?: PointOutcome, last?: PointOutcome): string {
+  if (last && pointId === placeOf(last.point)) return last.point.id;
+  if (wasLast?.point.id !== pointId || (last && last.point.index >= wasLast.point.index)) return pointId;
+  // A point that is deleted with its goal never happened, so the cap came after the one before.
+  return last && wasLast.result !== 'open' ? last.point.id : placeOf(wasLast.point);
+}
+
 /** Follows every change by the user: a cap goes by the score until the point after its own begins. */
 export function settleCap(draft: Draft, earlier: Ledger): void {
   const { cap } = draft.ledger.notes;
   const [before, after] = cap ? [replayOf(earlier), replayOf(draft.ledger)] : [];
   if (!cap || !before || !after) return;
-  const wasLast = before.points.at(-1)?.outcome.point;
   const last = after.points.at(-1)?.outcome;
-
-  if (wasLast?.id === cap.pointId && (!last || last.point.index < wasLast.index)) {
-    draft.note({ cap: { ...cap, pointId: placeOf(wasLast) } });
-    return;
-  }
-  if (!last || ![last.point.id, placeOf(last.point)].includes(cap.pointId)) return;
-  if (cap.pointId !== last.point.id) draft.note({ cap: { ...cap, pointId: last.point.id } });
+  const pointId = cappedPointId(cap.pointId, before.points.at(-1)?.outcome, last);
+  if (pointId !== cap.pointId) draft.note({ cap: { ...cap, pointId } });
   const isScoreChanged = before.scoreUs !== after.scoreUs || before.scoreThem !== after.scoreThem;
-  if (isScoreChanged && last.result !== 'open') applyCap(draft, cap.gameTo);
+  if (isScoreChanged && last?.point.id === pointId && last.result !== 'open') applyCap(draft, cap.gameTo);
 }

@@ -131,6 +131,16 @@ test('a cap outlasts deleting its point in the feed', async () => {
   expect(live().replay.game.gameTo).toBe(7);
 });
 
+test('a cap stays where it was called when a point logged by mistake is deleted', async () => {
+  const { run, live, id } = await track([...pointsTo(6, 3), 'D concede']);
+  const { point } = live().replay.points.at(-1).outcome;
+  run(toggleCap);
+  run(deletePoint, point.id);
+  run(startPoint, { lineup: point.lineup, startedOnOffense: false, majority: null });
+  run(logPlay, 'callahan', id('A'));
+  expect(live().replay).toMatchObject({ status: 'final', scoreUs: 7 });
+});
+
 test('a missed point from before the cap raises it, and one from after it can end the game', async () => {
   const { run, live } = await track(pointsTo(6, 4));
   run(toggleCap);

@@ -15,7 +15,7 @@ import { gameKey } from '../store/ledger';
 import { liveGameOf, type LiveGame } from '../store/live';
 import type { Game } from '../types/records';
 import type { Loadable } from '../types/views';
-import { useGameEdits, type Bound } from './useCommands';
+import { useCommands, type Bound } from './useCommands';
 import { useLedger } from './useLedger';
 import { useSettings } from './useSettings';
 import { useStoreValue } from './useStoreValue';
@@ -46,5 +46,5 @@ export function useDeleteGame(): (gameId: string) => void {
 const GAME_COMMANDS = { updateGame, endGame, resumeGame, toggleCap, takeOver, uploadGame };
 
 export function useGameCommands(gameId: string): Bound<typeof GAME_COMMANDS> {
-  return useGameEdits(gameId, GAME_COMMANDS);
+  return useCommands(gameKey(gameId), GAME_COMMANDS);
 }

@@ -11,7 +11,8 @@ import {
   type DeletedPlay,
 } from '../store/commands/repairs';
 import { resolveRivalPoints, resolveRivalRuns } from '../store/commands/rivals';
-import { useGameEdits, type Bound } from './useCommands';
+import { gameKey } from '../store/ledger';
+import { useCommands, type Bound } from './useCommands';
 
 const REPAIRS = {
   editPlay,
@@ -26,7 +27,7 @@ const REPAIRS = {
 };
 
 export function useRepairs(gameId: string): Bound<typeof REPAIRS> {
-  return useGameEdits(gameId, REPAIRS);
+  return useCommands(gameKey(gameId), REPAIRS);
 }
 
 /** Takes a deletion back, also once its screen has closed. Resolves to whether it could. */

@@ -26,10 +26,8 @@ export async function launch({
   team = teamInPlay(),
   link,
   beforeStart,
-  onEarlierLaunch,
 } = {}) {
   const store = await storeWith(team);
-  await onEarlierLaunch?.(store);
   const { storage, clock } = store.env;
   const device = await DeviceStore.open(storage, clock, () => 'phone');
   const lastUser = isSignedIn
@@ -62,17 +60,9 @@ export function layOut() {
     fireEvent(view, 'layout', { nativeEvent, persist: () => undefined });
 }
 
-/** The library's mock draws a sheet inside its screen, which Android hides from TalkBack meanwhile. */
-export const IN_SHEET = { includeHiddenElements: true };
-
-const tapping =
-  (options) =>
-  async (...labels) => {
-    for (const label of labels) {
-      const found = await screen.findAllByLabelText(label, options);
-      await act(async () => fireEvent.press(found.at(-1)));
-    }
-  };
-
-export const tap = tapping({});
-export const tapInSheet = tapping(IN_SHEET);
+export async function tap(...labels) {
+  for (const label of labels) {
+    const found = await screen.findAllByLabelText(label);
+    await act(async () => fireEvent.press(found.at(-1)));
+  }
+}

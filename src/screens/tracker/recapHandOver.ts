@@ -1,6 +1,7 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAutoUpload } from '../../hooks/useTracking';
 import type { ScreenProps } from '../../types/navigation';
 
 /** After Start point is painted, and before the pull. */
@@ -30,9 +31,11 @@ export function PreloadRecap({ navigation, route }: ScreenProps<'Tracker'>): nul
 export function HandOverToRecap({ navigation, route }: ScreenProps<'Tracker'>): null {
   const isFocused = useIsFocused();
   const hasHandedOver = useRef(false);
+  const queueUpload = useAutoUpload(route.params.gameId);
 
   const handOver = useEffectEvent(() => {
     hasHandedOver.current = true;
+    queueUpload();
     navigation.navigate('Recap', route.params, { pop: hasRecapBelow({ navigation, route }) });
   });
   const leave = useEffectEvent(() =>

@@ -24,6 +24,9 @@ import { useCoverScreens } from './SheetHost';
 const MAX_WIDTH = 640;
 const SLIDE = { duration: 160 };
 
+/** Over-dragging hangs padding below the screen, which a browser would scroll up to bring a control into view. */
+const OVER_DRAG = Platform.select({ web: 0 });
+
 /** A row of buttons, until the footer is measured. */
 const USUAL_FOOTER_HEIGHT = 73;
 
@@ -108,8 +111,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       onDismiss={handleDismiss}
       stackBehavior="push"
       animationConfigs={SLIDE}
-      // Any other factor hangs padding below the screen, which a browser scrolls up to bring a control into view.
-      overDragResistanceFactor={0}
+      overDragResistanceFactor={OVER_DRAG}
       maxDynamicContentSize={height - insets.top - spacing.xl}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
       backdropComponent={renderBackdrop}

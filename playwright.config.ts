@@ -4,6 +4,17 @@ import { APP_PORT, HOST } from './test/emulators/address';
 
 const baseURL = `http://${HOST}:${APP_PORT}`;
 
+const DISABLED_FEATURES = [
+  // Each new window would load two pages for its address bar.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, of which these matter here.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
@@ -28,7 +39,11 @@ export default defineConfig({
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
       // No other host resolves, so nothing leaves the machine. Firestore probes one when it is offline.
-      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`, '--disable-gpu'],
+      args: [
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+        '--disable-gpu',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+      ],
     },
   },
   webServer: {

@@ -18,6 +18,9 @@ export const LOCAL_ONLY_ENV = {
   npm_config_offline: 'true',
 };
 
+/** In a run of minutes, Java's optimizing compiler costs the Firestore emulator more than it saves. */
+const QUICK_JAVA = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' };
+
 interface LaunchOptions {
   appPort: number;
   host?: string;
@@ -67,7 +70,13 @@ export async function launchEmulators({
     cwd: ROOT,
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { ...process.env, ...LOCAL_ONLY_ENV, TMPDIR: scratch, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: {
+      ...QUICK_JAVA,
+      ...process.env,
+      ...LOCAL_ONLY_ENV,
+      TMPDIR: scratch,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    },
   });
   let output = '';
   const closed = once(cli, 'close').finally(() => {

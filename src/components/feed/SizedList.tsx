@@ -1,12 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, type ListRenderItem, type ViewToken } from 'react-native';
 import type { PlayersById } from '../../types/views';
 import { pageStyles } from '../ui';

@@ -51,6 +51,7 @@ const onPhone = (platform) => ({
 module.exports = {
   maxWorkers: '100%',
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/test/emulators/sequencer.js',
   projects: [
     { ...inNode, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     {
